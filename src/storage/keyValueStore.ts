@@ -1,0 +1,11 @@
+/** The subset of AsyncStorage that the app uses. */
+export interface KeyValueStore {
+  getAllKeys: () => Promise<readonly string[]>;
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+  multiGet: (keys: string[]) => Promise<readonly (readonly [string, string | null])[]>;
+  /** Not atomic: an error or a process kill can leave any subset of `entries` written. */
+  multiSet: (entries: [string, string][]) => Promise<void>;
+  multiRemove: (keys: string[]) => Promise<void>;
+}

@@ -1,0 +1,70 @@
+import { randomInt } from 'node:crypto';
+
+import type { RevisionDocument } from '@/api/backend';
+import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@/domain/invite';
+import type { Guest, Member, Profile, Trip } from '@/domain/schemas/documents';
+import type { CollectionName } from '@/domain/schemas/revisions';
+
+import { buildMember } from '../../factories/documents';
+import { FakeClock } from '../fakeClock';
+
+export type ServerTrip = Trip & { inviteCode: string };
+
+export interface TripEntry {
+  trip: ServerTrip;
+  members: Map<string, Member>;
+  guests: Map<string, Guest>;
+  revisions: Map<string, RevisionDocument & { collection: CollectionName }>;
+  blockedUserIds: Set<string>;
+}
+
+export function generateInviteCode(): string {
+  return Array.from({ length: INVITE_CODE_LENGTH }, () =>
+    INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length)),
+  ).join('');
+}
+
+export function updateTrip(entry: TripEntry, changes: Partial<ServerTrip>): void {
+  entry.trip = { ...entry.trip, ...changes, version: entry.trip.version + 1 };
+}
+
+export function updateMember(entry: TripEntry, userId: string, changes: Partial<Member>): void {
+  entry.members.set(userId, buildMember({ ...entry.members.get(userId), ...changes, userId }));
+}
+
+/** The fake server's documents. They are replaced on change and never mutated. */
+export class Database {
+  readonly clock = new FakeClock();
+  readonly profiles = new Map<string, Profile>();
+  readonly trips = new Map<string, TripEntry>();
+  readonly userIdsByToken = new Map<string, string>();
+  readonly signInCodes = new Map<
+    string,
+    { code: string; expiresAt: number; attemptCount: number }
+  >();
+
+  /** `profiles` become the members, in join order. */
+  createTrip(trip: ServerTrip, profiles: readonly Profile[]): void {
+    const entry: TripEntry = {
+      trip,
+      members: new Map(),
+      guests: new Map(),
+      revisions: new Map(),
+      blockedUserIds: new Set(),
+    };
+    profiles.forEach(({ id, displayName, upiVpa }, index) => {
+      const role = id === trip.ownerId ? 'owner' : 'member';
+      updateMember(entry, id, { displayName, upiVpa, role, joinedAt: index + 1 });
+    });
+    this.trips.set(trip.id, entry);
+  }
+
+  setRevision(
+    entry: TripEntry,
+    collection: CollectionName,
+    { revisionId, ...fields }: { revisionId: string },
+  ): void {
+    const syncedAt = this.clock.getNow();
+    entry.revisions.set(revisionId, { collection, revisionId, syncedAt, fields });
+  }
+}
