@@ -59,8 +59,9 @@ service cloud.firestore {
       return value is int && value >= min && value <= max;
     }
 
+    // A pattern counts code points, as zod does. size() counts an emoji twice.
     function isText(value, maxLength) {
-      return value is string && value.size() >= 1 && value.size() <= maxLength;
+      return value.matches('(?s).{1,' + string(maxLength) + '}');
     }
 
     function isOptionalText(value, maxLength) {
