@@ -21,3 +21,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 70, height: 70 }),
 }));
+
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual<object>('./bottomSheet'));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));

@@ -1,0 +1,32 @@
+import { Controller, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A `TextField` bound to a react-hook-form field, showing that field's error. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormTextFieldProps<Values, Output>) {
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <TextField
+          ref={field.ref}
+          value={field.value}
+          onChangeText={field.onChange}
+          onBlur={field.onBlur}
+          errorMessage={fieldState.error?.message}
+          {...fieldProps}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function SyncBanner(_props: { className?: string }) {
+  return null;
+}

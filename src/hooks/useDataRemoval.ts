@@ -1,0 +1,28 @@
+import { getReceiptsKey } from '@/storage/receiptKeys';
+
+import { useAccount } from './useAccount';
+import { useServices } from './useServices';
+import { useSession } from './useStores';
+
+/** Actions that remove stored data together with its receipt photos. */
+export function useDataRemoval() {
+  const { store, actions, localValues } = useAccount();
+  const { receiptStore } = useServices();
+  const deleteAccount = useSession((state) => state.deleteAccount);
+
+  /** The photos are removed last, so they survive if `removeData` fails. */
+  async function removeWithPhotos(tripIds: string[], removeData: () => Promise<void>) {
+    const receipts = tripIds.flatMap((tripId) =>
+      Object.values(localValues.getValue(getReceiptsKey(tripId)) ?? {}).flat(),
+    );
+    await removeData();
+    receipts.forEach(({ id }) => receiptStore.remove(id));
+  }
+
+  return {
+    removeLocalTrip: (tripId: string) =>
+      removeWithPhotos([tripId], () => actions.removeLocalTrip(tripId)),
+    deleteAccount: () =>
+      removeWithPhotos(Object.keys(store.getState().tripSummaries), deleteAccount),
+  };
+}

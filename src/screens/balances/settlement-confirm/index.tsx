@@ -1,0 +1,3 @@
+export function SettlementConfirmPrompt() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { TripData } from '@/domain/tripData';
+
+export function ExpenseReceipts(_props: { tripData: TripData; expenseId: string }) {
+  return null;
+}

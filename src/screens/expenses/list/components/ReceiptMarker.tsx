@@ -1,0 +1,3 @@
+export function ReceiptMarker(_props: { tripId: string; expenseId: string }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { TripData } from '@/domain/tripData';
+
+export function ExpensesSegment(_props: { tripData: TripData }) {
+  return null;
+}

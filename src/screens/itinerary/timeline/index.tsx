@@ -1,0 +1,5 @@
+import type { TripData } from '@/domain/tripData';
+
+export function ItinerarySegment(_props: { tripData: TripData }) {
+  return null;
+}

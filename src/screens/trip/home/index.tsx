@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { SkeletonList } from '@/components/common/SkeletonList';
+import { HeroScreen } from '@/components/layout/HeroScreen';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { useAccountState } from '@/hooks/useAccount';
+import { useTrip } from '@/hooks/useTrip';
+import { TRIP_SEGMENTS, type ScreenProps } from '@/navigation/routes';
+import { BalancesSegment } from '@/screens/balances/overview';
+import { ExpensesSegment } from '@/screens/expenses/list';
+import { ItinerarySegment } from '@/screens/itinerary/timeline';
+
+import { GuestClaimPrompts } from './components/GuestClaimPrompts';
+import { TripNotices } from './components/TripNotices';
+import { TripTitleBar } from './components/TripTitleBar';
+
+const SEGMENT_COMPONENTS = {
+  itinerary: ItinerarySegment,
+  expenses: ExpensesSegment,
+  balances: BalancesSegment,
+};
+
+export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>) {
+  const { tripId, segment = 'itinerary' } = route.params;
+  const { t } = useTranslation();
+  const tripData = useTrip(tripId);
+  const isOnline = useAccountState((state) => state.isOnline);
+  const isDownloading = isOnline && tripData.access === 'active' && !tripData.isDownloaded;
+  const Segment = SEGMENT_COMPONENTS[segment];
+
+  return (
+    <HeroScreen
+      header={
+        <>
+          <TripTitleBar tripData={tripData} />
+          <SegmentedControl
+            variant="header"
+            options={TRIP_SEGMENTS.map((value) => ({
+              value,
+              label: t(`trips.home.segments.${value}`),
+            }))}
+            value={segment}
+            onChange={(value) => navigation.setParams({ segment: value })}
+          />
+        </>
+      }
+    >
+      <SyncBanner className="mx-4 mt-3" />
+      <TripNotices tripData={tripData} />
+      <GuestClaimPrompts tripData={tripData} />
+      <View className="flex-1">
+        {isDownloading ? <SkeletonList className="m-4" /> : <Segment tripData={tripData} />}
+      </View>
+    </HeroScreen>
+  );
+}

@@ -1,0 +1,5 @@
+import type { TripSummary } from '@/domain/tripData';
+
+export function NextActivity(_props: { summary: TripSummary }) {
+  return null;
+}

@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildExpense, buildRevision } from '@test/factories/records';
+import { FakeServer } from '@test/fakes/fakeServer';
+
+import { enterText, pressButton } from './support/actions';
+import { applyEvent, launchSignedIn, seedTrip } from './support/app';
+
+async function launchWithoutTrips() {
+  const server = new FakeServer();
+  return { server, services: await launchSignedIn(server, server.addUser()) };
+}
+
+async function fillNewTrip() {
+  await pressButton('Create your first trip');
+  await enterText('Trip name', 'Manali');
+  await pressButton('Monday 1 March');
+}
+
+describe('Trip list', () => {
+  it('check 1: shows the empty state on a fresh install', async () => {
+    await launchWithoutTrips();
+
+    expect(screen.getByRole('button', { name: 'Create your first trip' })).toBeOnTheScreen();
+  });
+
+  it("shows a trip's dates, member count and the user's balance", async () => {
+    const { server, trip, rohan } = seedTrip();
+    server.addRevisions(trip.id, { expenses: [buildRevision(buildExpense())] });
+
+    await launchSignedIn(server, rohan);
+
+    expect(screen.getByRole('button', { name: 'Spiti Valley' })).toHaveTextContent(
+      /12–18 Mar · 3 people.*you owe.*₹300/,
+    );
+  });
+});
+
+describe('Create trip', () => {
+  it('check 2: shows 3 empty days for 1 to 3 March', async () => {
+    await launchWithoutTrips();
+    await fillNewTrip();
+    await pressButton('Wednesday 3 March');
+
+    await pressButton('Create trip');
+
+    expect(screen.getAllByText('Nothing planned yet')).toHaveLength(3);
+  });
+
+  it('refuses 61 days', async () => {
+    await launchWithoutTrips();
+    await fillNewTrip();
+    await pressButton('Next month');
+
+    await pressButton('Friday 30 April');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('A trip can last up to 60 days.');
+  });
+
+  it('asks before discarding the form', async () => {
+    await launchWithoutTrips();
+    await fillNewTrip();
+
+    await pressButton('Close');
+
+    expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
+  });
+
+  it('uploads a trip that was created offline after reconnecting', async () => {
+    const { server, services } = await launchWithoutTrips();
+    await applyEvent(() => services.network.setOnline(false));
+    await fillNewTrip();
+    await pressButton('Create trip');
+
+    await applyEvent(() => services.network.setOnline(true));
+
+    expect(server.readTrips()).toMatchObject([{ name: 'Manali' }]);
+  });
+});

@@ -1,0 +1,64 @@
+import { getButton, getInput, getVisibleText, openTrip } from '@test/e2e/support/actions';
+import { createUser, generatePhoneNumber, readLatestCode } from '@test/emulator';
+
+import { captureScreen, test } from './support/fixtures';
+
+test('sign-in', async ({ openPhone, t }) => {
+  const page = await openPhone();
+  const contact = generatePhoneNumber();
+  await getInput(page, t('auth.contactLabel')).fill(contact.slice('+91'.length));
+  await captureScreen(page, 'start-welcome');
+
+  await getButton(page, t('auth.sendCode')).click();
+  const codeInput = getInput(page, t('auth.code.label'));
+  await codeInput.fill('482917');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'start-wrong-code');
+
+  await codeInput.fill(await readLatestCode(contact));
+  await getInput(page, t('auth.profile.nameLabel')).fill('Asha');
+  await captureScreen(page, 'start-profile');
+});
+
+test('first trip', async ({ openPhone, appLocale, t }) => {
+  const page = await openPhone(await createUser({ locale: appLocale }));
+  await getButton(page, t('trips.list.empty.create')).waitFor();
+  await captureScreen(page, 'start-no-trips');
+
+  await getButton(page, t('trips.list.empty.create')).click();
+  await getInput(page, t('trips.form.nameLabel')).fill(
+    'Leh, Nubra and Pangong with the whole family, for Dadi at 80',
+  );
+  await getButton(page, / 12 /).click();
+  await getButton(page, / 18 /).click();
+  await captureScreen(page, 'start-new-trip');
+
+  await getButton(page, /INR/).click();
+  await captureScreen(page, 'start-currency');
+
+  await page.getByRole('radio', { name: 'INR' }).click();
+  await page.context().setOffline(true);
+  await getButton(page, t('trips.form.create')).click();
+  await getButton(page, t('invite.title')).click();
+  await captureScreen(page, 'start-invite-pending');
+});
+
+test('trip list and invites', async ({ openPhone, demoUsers, t }) => {
+  const page = await openPhone(demoUsers.asha);
+  await getVisibleText(page, t('trips.list.settled')).waitFor();
+  await captureScreen(page, 'start-trip-list');
+
+  await openTrip(page, t('trips.home.segments.itinerary'));
+  await getButton(page, t('invite.title')).click();
+  await captureScreen(page, 'start-invite');
+
+  await getVisibleText(page, t('invite.regenerate.label')).click();
+  await captureScreen(page, 'start-replace-link');
+
+  await page.goto('/join/2222222222');
+  await getButton(page, t('common.retry')).waitFor();
+  await captureScreen(page, 'start-join-failed');
+
+  await getButton(page, t('invite.join.enterAnother')).click();
+  await captureScreen(page, 'start-join');
+});
