@@ -5,6 +5,7 @@ import type { AccountReplica } from '@/sync/accountReplica';
 import { getFailureReason, ignoreActionError } from '@/sync/failures';
 import { isPendingOp, type OutboxOp } from '@/sync/outboxOp';
 import type { SyncEngine } from '@/sync/syncEngine';
+import { endMembership } from '@/sync/tripDocuments';
 
 import type { RemoteActions } from './types';
 
@@ -65,7 +66,7 @@ export function createRemoteActions(
       await callFunction('leaveTrip', { tripId });
       await account
         .findTrip(tripId)
-        ?.updateDocuments((documents) => ({ ...documents, membership: 'left' }));
+        ?.updateDocuments((documents) => endMembership(documents, account.userId, 'left'));
     },
     regenerateInvite: (tripId) => callAsOwner('regenerateInvite', { tripId }),
     removeMember: (tripId, userId) => callAsOwner('removeMember', { tripId, userId }),

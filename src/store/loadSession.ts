@@ -134,11 +134,24 @@ export async function loadSession(
     await endSession(null);
   }
 
+  async function deleteServerAccount(account: Account): Promise<void> {
+    if (!(await backend.checkSession())) {
+      await expireSession(account);
+      throw new ActionError({ reason: 'signedOut' });
+    }
+    try {
+      await backend.callFunction('deleteAccount', {});
+    } catch (error) {
+      // A session that ended during the call means that only the response was lost.
+      if (await backend.checkSession()) throw error;
+    }
+  }
+
   async function deleteAccount(): Promise<void> {
     const { account } = store.getState();
     if (!account) throw new ActionError({ reason: 'signedOut' });
     assertOnline();
-    await backend.callFunction('deleteAccount', {});
+    await deleteServerAccount(account);
     await closeAccount?.();
     try {
       const userStorage = createUserStorage(account.userId);

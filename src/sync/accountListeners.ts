@@ -1,6 +1,5 @@
 import type { Profile, Trip } from '@/domain/schemas/documents';
 
-import { ignoreActionError } from './failures';
 import { refreshMembership } from './membership';
 import { startRetryingListener, type RetryingListener } from './retryingListener';
 import type { SyncContext } from './syncContext';
@@ -20,7 +19,7 @@ async function storeTripList({ backend, account }: SyncContext, trips: Trip[]): 
 /** Listens to the user's profile and trip list. */
 export function startAccountListeners(context: SyncContext): RetryingListener[] {
   const { backend, account, session } = context;
-  const onFailure = () => void session.verifyWithServer().catch(ignoreActionError);
+  const onFailure = () => session.verifyInBackground();
   return [
     startRetryingListener<Profile>({
       subscribe: (observer) => backend.listenToProfile(account.userId, observer),

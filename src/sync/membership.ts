@@ -2,6 +2,7 @@ import type { Backend } from '@/api/backend';
 import type { Member } from '@/domain/schemas/documents';
 
 import type { AccountReplica } from './accountReplica';
+import { endMembership } from './tripDocuments';
 
 /**
  * Fetches the user's member document, which stays readable without access to the trip, and makes
@@ -20,7 +21,9 @@ export async function refreshMembership(
 
   // A version that arrived during the fetch can be that of a rejoin.
   await trip?.updateDocuments((documents) =>
-    documents.trip.version === versionBeforeFetch ? { ...documents, membership } : documents,
+    documents.trip.version === versionBeforeFetch
+      ? endMembership(documents, account.userId, membership)
+      : documents,
   );
   return member;
 }

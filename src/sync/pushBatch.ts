@@ -1,10 +1,10 @@
 import type { Backend } from '@/api/backend';
 
+import type { AccountReplica } from './accountReplica';
 import type { Batch } from './batches';
 import { diagnoseDenial } from './diagnoseDenial';
 import { getFailureReason } from './failures';
 import { isPendingOp, isRevisionOp, type FailureReason } from './outboxOp';
-import type { AccountReplica } from './accountReplica';
 import type { SyncContext } from './syncContext';
 import { isCreatedOnServer } from './tripDocuments';
 
@@ -56,6 +56,8 @@ async function resolveDenial(context: SyncContext, batch: Batch, reason: Failure
       return outbox.removeOps(batch);
     case 'accessLost': {
       const tripOps = outbox.ops.filter((op) => op.tripId === firstOp.tripId && isPendingOp(op));
+      // A profile edit queues a member op for every trip. It holds no entry worth reporting.
+      await outbox.removeOps(tripOps.filter((op) => op.entity === 'member'));
       return outbox.failOps(tripOps, diagnosis.reason);
     }
     case 'rejected':

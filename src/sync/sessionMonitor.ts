@@ -2,6 +2,8 @@ import type { AuthApi } from '@/api/backend';
 import type { Unsubscribe } from '@/device/types';
 import { ActionError } from '@/domain/actionError';
 
+import { ignoreActionError } from './failures';
+
 interface SessionHandlers {
   onRestore: () => void;
   onExpire: () => void;
@@ -51,6 +53,10 @@ export class SessionMonitor {
     });
     if (!(await this.pendingCheck)) this.expireSession();
     this.assertActive();
+  }
+
+  verifyInBackground(): void {
+    this.verifyWithServer().catch(ignoreActionError);
   }
 
   private expireSession(): void {

@@ -133,6 +133,7 @@ export class SyncEngine {
 
   private async runSync(): Promise<void> {
     if (!this.isOnline || !this.session.isActive) return;
+    this.session.verifyInBackground();
     for (const listener of this.accountListeners) listener.retryNow();
     this.subscriptions.retryNow();
     await Promise.all([

@@ -54,6 +54,20 @@ export function applyTrip(documents: TripDocuments, trip: Trip): TripDocuments {
   return isStale ? documents : { ...documents, trip, membership: 'active' };
 }
 
+/** Also updates the user's member document, whose listener has lost access. */
+export function endMembership(
+  documents: TripDocuments,
+  userId: string,
+  membership: Exclude<TripAccess, 'active'>,
+): TripDocuments {
+  const members = documents.members.map((member) =>
+    member.userId === userId && membership !== 'deleted'
+      ? { ...member, status: membership }
+      : member,
+  );
+  return { ...documents, membership, members };
+}
+
 export function applyOp(documents: TripDocuments, op: OutboxOp): TripDocuments {
   const { trip, members, guests } = documents;
   switch (op.entity) {

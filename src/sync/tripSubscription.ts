@@ -5,7 +5,6 @@ import { COLLECTION_NAMES, type CollectionName } from '@/domain/schemas/revision
 
 import { CursorTracker, type RevisionDelivery } from './cursor';
 import { mergeDocuments } from './documentMerge';
-import { ignoreActionError } from './failures';
 import { repairOwnMember } from './memberProfile';
 import { startRetryingListener, type RetryingListener } from './retryingListener';
 import type { SyncContext } from './syncContext';
@@ -97,7 +96,7 @@ export class TripSubscription {
         storeSnapshot: (snapshot) => storeSnapshot(snapshot).then(resolve),
         onFailure: () => {
           this.finishInitialSync?.();
-          this.context.session.verifyWithServer().catch(ignoreActionError);
+          this.context.session.verifyInBackground();
         },
       });
       this.listeners.push(listener);
