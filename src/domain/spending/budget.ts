@@ -1,0 +1,5 @@
+import type { TripData } from '../tripData';
+
+export function canEditBudget({ trip, access }: TripData, userId: string): boolean {
+  return access === 'active' && trip.ownerId === userId;
+}
