@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '@/components/overlays/ConfirmProvider';
+import { useAccount, useAccountState } from '@/hooks/useAccount';
+import type { OutboxOp } from '@/sync/outboxOp';
+
+export type FailedOpActions = ReturnType<typeof useFailedOpActions>;
+
+export function useFailedOpActions() {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { actions } = useAccount();
+  const tripSummaries = useAccountState((state) => state.tripSummaries);
+
+  function canRetryOp({ tripId }: OutboxOp): boolean {
+    return tripId === null || tripSummaries[tripId]?.access === 'active';
+  }
+
+  async function retryOps(ops: readonly OutboxOp[]) {
+    for (const op of ops.filter(canRetryOp)) await actions.retryOp(op.id);
+  }
+
+  async function discardOps(ops: readonly OutboxOp[]) {
+    const hasNewTrip = ops.some((op) => op.entity === 'newTrip');
+    const isConfirmed = await confirm({
+      title: t('sync.outbox.discardTitle', { count: ops.length }),
+      message: t(hasNewTrip ? 'sync.outbox.discardTripMessage' : 'sync.outbox.discardMessage'),
+      confirmLabel: t('sync.outbox.confirmDiscard'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    for (const op of ops) await actions.discardOp(op.id);
+  }
+
+  return { canRetryOp, retryOps, discardOps };
+}
