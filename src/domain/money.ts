@@ -4,25 +4,16 @@ import {
   getMinorUnitsPerMajor,
   type Currency,
 } from './currency';
-import { MAX_AMOUNT_MINOR, MAX_EXPENSE_MAJOR, MIN_EXPENSE_MAJOR } from './limits';
+import { MAX_EXPENSE_MAJOR, MIN_EXPENSE_MAJOR } from './limits';
+import { parseFixedPoint, type NumberErrorCode } from './numbers';
 import { normalizeInput } from './text';
 
-export type AmountErrorCode =
-  'empty' | 'negative' | 'notANumber' | 'tooManyDecimals' | 'decimalsNotAllowed' | 'tooLarge';
-
 export type ParsedAmount =
-  { ok: true; amountMinor: number } | { ok: false; errorCode: AmountErrorCode };
+  { ok: true; amountMinor: number } | { ok: false; errorCode: NumberErrorCode };
 
 const RUPEE_NAME = '(?:₹|rupees?|rs|रुपये|रुपए|रु|रू|টাকা|ਰੁਪਏ|ਰੁ)\\.?';
 const RUPEE_AFFIX_PATTERN = new RegExp(`^${RUPEE_NAME}|${RUPEE_NAME}$`, 'g');
 const RUPEE_CURRENCIES: readonly Currency[] = ['INR', 'NPR', 'LKR'];
-
-/** Each pattern captures the integer part and the fraction. The first match wins. */
-const NUMBER_PATTERNS = [
-  /^([1-9]\d{0,2}(?:[, ]\d{2,3})*[, ]\d{3})(?:\.(\d*))?$/, // 1,23,456.50 or 1 250
-  /^([1-9]\d{0,2}(?:[. ]\d{3})+),(\d*)$/, // 1.250,50
-  /^(\d*)(?:[.,](\d*))?$/, // 19.99 or 249,50
-];
 
 const integerFormatter = new Intl.NumberFormat('en-IN', { maximumFractionDigits: 0 });
 
@@ -40,23 +31,8 @@ function removeCurrencyAffixes(text: string, currency: Currency): string {
 /** Parses a typed or pasted amount. Zero is valid; `checkExpenseRange` is a separate step. */
 export function parseAmountMinor(text: string, currency: Currency): ParsedAmount {
   const numberText = removeCurrencyAffixes(normalizeInput(text), currency);
-  if (numberText === '') return { ok: false, errorCode: 'empty' };
-  if (/^[-−–]/.test(numberText)) return { ok: false, errorCode: 'negative' };
-
-  const match = NUMBER_PATTERNS.map((pattern) => pattern.exec(numberText)).find(Boolean);
-  if (!match || !/\d/.test(numberText)) return { ok: false, errorCode: 'notANumber' };
-
-  const [, integerText = '', fractionText = ''] = match;
-  const decimalCount = getDecimalCount(currency);
-  if (decimalCount === 0 && !/^0{0,2}$/.test(fractionText)) {
-    return { ok: false, errorCode: 'decimalsNotAllowed' };
-  }
-  if (fractionText.length > 2) return { ok: false, errorCode: 'tooManyDecimals' };
-
-  const minorDigits = fractionText.padEnd(2, '0').slice(0, decimalCount);
-  const amountMinor = Number(integerText.replace(/\D/g, '') + minorDigits);
-  if (amountMinor > MAX_AMOUNT_MINOR) return { ok: false, errorCode: 'tooLarge' };
-  return { ok: true, amountMinor };
+  const parsed = parseFixedPoint(numberText, getDecimalCount(currency));
+  return parsed.ok ? { ok: true, amountMinor: parsed.value } : parsed;
 }
 
 export function getExpenseRange(currency: Currency): { minMinor: number; maxMinor: number } {

@@ -1,23 +1,18 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useEffect } from 'react';
 
-import { useSession } from '@/hooks/useStores';
 import { SettlementConfirmPrompt } from '@/screens/balances/settlement-confirm';
 import { SettingsScreen } from '@/screens/settings/home';
 import { TripListScreen } from '@/screens/trip/list';
 
 import { FloatingTabs } from './FloatingTabs';
-import type { HomeTabParams, ScreenProps } from './routes';
+import type { HomeTabParams } from './routes';
+import { useResumedFlows } from './useResumedFlows';
 
 const Tabs = createBottomTabNavigator<HomeTabParams>();
 
 /** The bottom of the signed-in stack. It is always mounted, so it also resumes interrupted flows. */
-export function HomeTabs({ navigation }: ScreenProps<'Home'>) {
-  const pendingInviteCode = useSession((state) => state.pendingInviteCode);
-
-  useEffect(() => {
-    if (pendingInviteCode !== null) navigation.navigate('Join', { inviteCode: pendingInviteCode });
-  }, [navigation, pendingInviteCode]);
+export function HomeTabs() {
+  useResumedFlows();
 
   return (
     <>

@@ -1,8 +1,26 @@
-import type { Receipt } from '@/domain/receipts';
+import type { ExpenseFormValues } from '@/domain/expense-form/values';
+import type { Receipt, ReceiptPhoto } from '@/domain/receipts';
 
 import { createLocalValueKey } from './localValueStorage';
 
 export type ReceiptsByExpenseId = Readonly<Record<string, Receipt[]>>;
+
+export interface ExpenseDraft {
+  /** The revision that is being edited, or null for a new expense. */
+  baseRevisionId: string | null;
+  values: ExpenseFormValues;
+  photos: readonly ReceiptPhoto[];
+}
+
+/** Stored before a photo picker opens, because Android may kill the app behind it. */
+export interface PhotoTarget {
+  tripId: string;
+  expenseId: string;
+  /** Null if the photos are for a saved expense instead of an open form. */
+  draft: ExpenseDraft | null;
+}
+
+export const PHOTO_TARGET_KEY = createLocalValueKey<PhotoTarget>('photoTarget');
 
 export function getReceiptsKey(tripId: string) {
   return createLocalValueKey<ReceiptsByExpenseId>('receipts', tripId);

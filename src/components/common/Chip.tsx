@@ -10,8 +10,8 @@ import { Typography } from './Typography';
 
 interface ChipProps extends Pick<PressableScaleProps, 'onPress' | 'className' | 'aria-label'> {
   label: string;
-  /** `choice` is one option of a group, `menu` opens a picker and `action` is a small button. */
-  kind: 'choice' | 'menu' | 'action';
+  /** `choice` is one option of a group, `toggle` is on or off, and `menu` opens a picker. */
+  kind: 'choice' | 'toggle' | 'menu' | 'action';
   isSelected?: boolean;
   icon?: Glyph;
   leading?: ReactNode;
@@ -37,6 +37,7 @@ export function Chip({
   return (
     <PressableScale
       {...(kind === 'choice' && { role: 'radio', 'aria-checked': isSelected })}
+      {...(kind === 'toggle' && { role: 'switch', 'aria-checked': isSelected })}
       onPress={handlePress}
       className={twMerge(
         'min-h-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',

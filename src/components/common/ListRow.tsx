@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
+import { twJoin } from 'tailwind-merge';
 
 import type { ColorToken } from '@/theme/tokens';
 
 import { Icon, type Glyph } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Typography } from './Typography';
-
-const ROW_CLASSES = 'min-h-[54px] flex-row items-center gap-3 py-2.5';
 
 interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -17,6 +16,8 @@ interface ListRowProps extends AccessibilityProps {
   color?: ColorToken;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Reduces the vertical padding, for a row whose `trailing` is an input. */
+  isDense?: boolean;
   onPress?: () => void;
 }
 
@@ -27,9 +28,11 @@ export function ListRow({
   color,
   leading,
   trailing,
+  isDense,
   onPress,
   ...accessibilityProps
 }: ListRowProps) {
+  const className = twJoin('min-h-[54px] flex-row items-center gap-3', isDense ? 'py-1' : 'py-2.5');
   const content = (
     <>
       {icon && <Icon glyph={icon} size={22} color={color} />}
@@ -49,11 +52,11 @@ export function ListRow({
   );
 
   return onPress ? (
-    <PressableScale onPress={onPress} className={ROW_CLASSES} {...accessibilityProps}>
+    <PressableScale onPress={onPress} className={className} {...accessibilityProps}>
       {content}
     </PressableScale>
   ) : (
-    <View className={ROW_CLASSES} {...accessibilityProps}>
+    <View className={className} {...accessibilityProps}>
       {content}
     </View>
   );
