@@ -24,9 +24,10 @@ export function startEmulators(onUnexpectedExit: () => void): () => Promise<void
 
   const logFile = openSync(EMULATOR_LOG_PATH, 'w');
   const emulatorNames = Object.keys(EMULATOR_PORTS).join(',');
+  // `cat` ends when its input pipe closes, so the emulators stop even if this process is killed.
   const child = spawn(
     'firebase',
-    ['emulators:start', '--only', emulatorNames, '--project', PROJECT_ID],
+    ['emulators:exec', '--only', emulatorNames, '--project', PROJECT_ID, 'cat'],
     {
       cwd: ROOT_DIRECTORY,
       env: {
@@ -34,7 +35,7 @@ export function startEmulators(onUnexpectedExit: () => void): () => Promise<void
         METADATA_SERVER_DETECTION: 'none',
         FUNCTIONS_DISCOVERY_TIMEOUT: DISCOVERY_TIMEOUT_SECONDS,
       },
-      stdio: ['ignore', logFile, logFile],
+      stdio: ['pipe', logFile, logFile],
       // Keeps the terminal's Ctrl-C from the CLI, which leaves Java running after a second SIGINT.
       detached: true,
     },
