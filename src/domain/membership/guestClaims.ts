@@ -1,0 +1,52 @@
+/** A member claims a guest as themselves, and the guest's owner confirms the claim to link them. */
+import { findLinkedMember } from '../roster';
+import type { Guest, Member } from '../schemas/documents';
+import type { TripData } from '../tripData';
+
+type ParticipantDocuments = Pick<TripData, 'members' | 'guests'>;
+
+export interface GuestClaim {
+  member: Member;
+  guest: Guest;
+  isConfirmed: boolean;
+}
+
+export function listClaimableGuests({ members, guests }: ParticipantDocuments): Guest[] {
+  return guests.filter((guest) => !guest.deleted && !findLinkedMember(guest, members));
+}
+
+/** Returns undefined for an unconfirmed claim whose guest or member is no longer available. */
+export function findClaim(documents: ParticipantDocuments, userId: string): GuestClaim | undefined {
+  const member = documents.members.find((candidate) => candidate.userId === userId);
+  const guest = documents.guests.find(({ id }) => id === member?.claimedGuestId);
+  if (!member || !guest) return undefined;
+  if (guest.linkedUserId === userId) return { member, guest, isConfirmed: true };
+
+  const isConfirmable =
+    member.status === 'active' && listClaimableGuests(documents).includes(guest);
+  return isConfirmable ? { member, guest, isConfirmed: false } : undefined;
+}
+
+/** Lists the unconfirmed claims on the guests of `guestOwnerId`. */
+export function listClaimsToReview(
+  documents: ParticipantDocuments,
+  guestOwnerId: string,
+): GuestClaim[] {
+  return documents.members
+    .flatMap(({ userId }) => findClaim(documents, userId) ?? [])
+    .filter(({ guest, isConfirmed }) => !isConfirmed && guest.ownerId === guestOwnerId);
+}
+
+/** True if `userId` has no claim, and another member added a claimable guest before they joined. */
+export function shouldSuggestClaim(documents: ParticipantDocuments, userId: string): boolean {
+  const member = documents.members.find((candidate) => candidate.userId === userId);
+  if (!member || findClaim(documents, userId)) return false;
+  return listClaimableGuests(documents).some(
+    (guest) => guest.ownerId !== userId && guest.joinedAt < member.joinedAt,
+  );
+}
+
+/** Includes `member.updatedAt`, so that a claim which is withdrawn and made again has a new id. */
+export function getClaimId({ member, guest }: GuestClaim): string {
+  return `${member.userId}/${guest.id}/${member.updatedAt}`;
+}
