@@ -18,6 +18,7 @@ export function getCompactAmount(amountMinor: number, currency: Currency): Compa
   const amountMajor = Math.round(amountMinor / getMinorUnitsPerMajor(currency));
   const roundedMajor =
     Math.abs(amountMajor) < 1_000 ? amountMajor : Number(amountMajor.toPrecision(2));
-  const { unit = null, size = 1 } = UNITS.find((entry) => Math.abs(roundedMajor) >= entry.size) ?? {};
+  const { unit = null, size = 1 } =
+    UNITS.find((entry) => Math.abs(roundedMajor) >= entry.size) ?? {};
   return { value: round(roundedMajor / size, 1), unit };
 }

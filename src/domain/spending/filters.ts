@@ -39,6 +39,7 @@ export function filterExpenses(
   }
 
   return searchExpenses(expenses, query, currency).filter(
-    (expense) => (category === null || expense.category === category) && matchesParticipant(expense),
+    (expense) =>
+      (category === null || expense.category === category) && matchesParticipant(expense),
   );
 }

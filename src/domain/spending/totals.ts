@@ -117,3 +117,20 @@ export function listPersonTotals(expenses: readonly Expense[], roster: Roster): 
     ['desc', 'asc'],
   );
 }
+
+export type Spending = ReturnType<typeof computeSpending>;
+
+export function computeSpending(
+  expenses: readonly Expense[],
+  roster: Roster,
+  range: DateRange,
+  userId: string,
+) {
+  return {
+    totalMinor: sumSpending(expenses),
+    ownPosition: sumPositions(expenses, roster, userId),
+    categories: listCategoryTotals(expenses),
+    dayTotals: computeDayTotals(expenses, range),
+    people: listPersonTotals(expenses, roster),
+  };
+}

@@ -70,7 +70,9 @@ export function ExpenseDetailScreen({ navigation, route }: ScreenProps<'ExpenseD
           variant="secondary"
           icon={ReceiptRefundIcon}
           label={t('expenses.detail.addRefund')}
-          onPress={() => navigation.navigate('ExpenseEdit', { tripId, refundedExpenseId: expenseId })}
+          onPress={() =>
+            navigation.navigate('ExpenseEdit', { tripId, refundedExpenseId: expenseId })
+          }
         />
       )}
       <ExpenseHistory tripData={tripData} expenseId={expenseId} />

@@ -73,15 +73,17 @@ export function ExpensesSegment({ tripData }: { tripData: TripData }) {
           ) : null
         }
         ListEmptyComponent={
-          hasExpenses ? (
-            <EmptyState
-              illustration="noMatches"
-              title={t('expenses.noMatches.title')}
-              message={t('expenses.noMatches.message')}
-            />
-          ) : (
-            <NoExpenses tripData={tripData} />
-          )
+          <View className="px-3 pt-3">
+            {hasExpenses ? (
+              <EmptyState
+                illustration="noMatches"
+                title={t('expenses.noMatches.title')}
+                message={t('expenses.noMatches.message')}
+              />
+            ) : (
+              <NoExpenses tripData={tripData} />
+            )}
+          </View>
         }
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -8,13 +8,12 @@ import { ListCard } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { Typography } from '@/components/common/Typography';
+import { BASIS_POINTS_PER_PERCENT } from '@/domain/expense-form/money';
 import { formatAmountMinor } from '@/domain/money';
 import type { Roster } from '@/domain/roster';
 import type { Expense } from '@/domain/schemas/records';
 import { listPayers, listShares, type Portion } from '@/domain/spending/portions';
 import { useParticipantNames } from '@/hooks/useParticipantNames';
-
-const BASIS_POINTS_PER_PERCENT = 100;
 
 interface PortionListProps {
   expense: Expense;
@@ -38,7 +37,10 @@ function PortionRow({ expense, roster, portion, detail, role }: PortionRowProps)
   const { t } = useTranslation();
   const { getLabel } = useParticipantNames(roster);
   const participant = roster.participantsById.get(portion.participantId);
-  const details = compact([detail, participant?.isActive === false && t('expenses.inactivePerson')]);
+  const details = compact([
+    detail,
+    participant?.isActive === false && t('expenses.inactivePerson'),
+  ]);
 
   return (
     <ListRow

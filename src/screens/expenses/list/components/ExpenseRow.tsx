@@ -42,8 +42,9 @@ export const ExpenseRow = memo(function ExpenseRow({
   const names = useParticipantNames(roster);
   const position = summarizePosition(expense, getPosition(expense, roster, userId));
 
+  // FlashList ignores a 1-point height change, so padding stands in for the last row's border.
   return (
-    <CardSlice isFirst={isFirst} isLast={isLast} className="mx-4">
+    <CardSlice isFirst={isFirst} isLast={isLast} className={isLast ? 'mx-4' : 'mx-4 pb-px'}>
       <PressableScale
         onPress={() => navigation.navigate('ExpenseDetail', { tripId, expenseId: expense.id })}
         className="flex-row items-center gap-2.5 py-3"
