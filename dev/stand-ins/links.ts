@@ -1,6 +1,8 @@
 import type { Links } from '@/device/types';
+import { UPI_BASE_URL } from '@/domain/upiLink';
 
 import { showDialog } from './showDialog';
+import { showUpiApp } from './upiApp';
 
 export const links: Links = {
   /** Opening `/join/<code>` on the preview acts as tapping an invite link. A reload does not repeat it. */
@@ -11,7 +13,11 @@ export const links: Links = {
   },
   subscribe: () => () => undefined,
   canOpenUrl: () => Promise.resolve(true),
-  openUrl: (url) => showDialog('Another app', url),
+  /** As on a phone, it resolves when the other app opens and not when the user returns. */
+  openUrl(url) {
+    void (url.startsWith(UPI_BASE_URL) ? showUpiApp(url) : showDialog('Another app', url));
+    return Promise.resolve();
+  },
   openSystemSettings: () =>
     showDialog('System settings', 'A phone opens the app’s permissions here.'),
 };

@@ -38,7 +38,8 @@ export type RootStackParams = {
   ReceiptViewer: TripParams<{ expenseId: string; initialIndex: number }>;
   Spending: TripParams;
   BudgetEdit: TripParams;
-  BalanceDetail: TripParams<{ participantId: string }>;
+  /** With `isCombined` it includes the people that `participantId` settles for. */
+  BalanceDetail: TripParams<{ participantId: string; isCombined?: boolean }>;
   Payments: TripParams;
   /** Records a payment, prefilled from the given fields. */
   SettlementEdit: TripParams<

@@ -1,0 +1,116 @@
+import type { Page } from '@playwright/test';
+
+import { getButton, getInput, getVisibleText, openTrip } from '@test/e2e/support/actions';
+import { createTrip, createUser, writeGuest, writeRevisions } from '@test/emulator';
+import { buildGuest } from '@test/factories/documents';
+import { buildExpense, buildRevision, buildSettlement } from '@test/factories/records';
+
+import { captureScreen, test } from './support/fixtures';
+
+const LONG_NAME = 'Venkatanarasimha Rajuvaripeta Subrahmanyam Chandrasekhar Rao';
+
+async function scrollToEnd(page: Page) {
+  await page.mouse.move(160, 450);
+  await page.mouse.wheel(0, 3_000);
+}
+
+test('paying by UPI', async ({ openPhone, demoUsers, t }) => {
+  const page = await openPhone(demoUsers.asha);
+  await openTrip(page, t('trips.home.segments.balances'));
+  await getButton(page, t('balances.transfer.pay')).waitFor();
+  await captureScreen(page, 'balances-overview');
+
+  await getButton(page, t('balances.transfer.pay')).click();
+  await captureScreen(page, 'balances-upi-app');
+
+  await getButton(page, 'Return to Kafila').click();
+  await captureScreen(page, 'balances-question');
+
+  await getButton(page, t('payments.question.no')).click();
+  await captureScreen(page, 'balances-declined');
+
+  await getButton(page, t('payments.manual.recordUpi')).click();
+  await getInput(page, t('common.amount')).fill('2000');
+  await captureScreen(page, 'balances-record');
+
+  await getButton(page, t('payments.form.submit')).click();
+  await getVisibleText(page, t('payments.pendingCount', { pendingCount: 1 })).click();
+  await captureScreen(page, 'balances-payments');
+
+  await getButton(page, t('payments.undo.label')).click();
+  await captureScreen(page, 'balances-undo');
+
+  await getButton(page, t('payments.undo.keep')).click();
+  await getButton(page, t('payments.reference.add')).click();
+  await captureScreen(page, 'balances-reference');
+
+  await getButton(page, t('common.close')).click();
+  await getButton(page, t('common.back')).click();
+  await getButton(page, t('balances.transfer.request')).click();
+  await captureScreen(page, 'balances-request');
+
+  await page.reload();
+  await openTrip(page, t('trips.home.segments.balances'), 'Jaisalmer');
+  await captureScreen(page, 'balances-settled');
+});
+
+test('a family with long names and large amounts', async ({ openPhone, appLocale, t }) => {
+  const asha = await createUser({ displayName: 'Asha', locale: appLocale });
+  const rohan = await createUser({ displayName: 'Rohan' });
+  const venkat = await createUser({ displayName: LONG_NAME });
+  const trip = await createTrip([asha, rohan, venkat]);
+  const dadi = buildGuest({ ownerId: asha.id, delegateId: asha.id });
+  const page = await openPhone(asha);
+  await openTrip(page, t('trips.home.segments.balances'));
+  await getButton(page, t('payments.add')).waitFor();
+  await captureScreen(page, 'balances-empty');
+
+  await getButton(page, t('payments.add')).click();
+  await getInput(page, t('common.amount')).fill('1,23,500');
+  await getButton(page, t('payments.form.submit')).click();
+  await captureScreen(page, 'balances-record-error');
+
+  await getButton(page, t('common.close')).click();
+  await getButton(page, t('common.discard.confirm')).click();
+  const participantIds = [asha.id, rohan.id, venkat.id, dadi.id];
+  const expenses = [
+    buildExpense({ title: 'Charter', amountMinor: 999_999_950, payerId: asha.id, participantIds }),
+    buildExpense({
+      title: 'Pokhara hotel',
+      category: 'stay',
+      amountMinor: 3_400_000,
+      originalAmount: { currency: 'NPR', amountMinor: 5_440_000, exchangeRate: '1.6', rateBaseCurrency: 'INR' },
+      payerId: rohan.id,
+      coPayers: [{ userId: dadi.id, paidMinor: 1_000_000, originalPaidMinor: 1_600_000 }],
+      participantIds,
+    }),
+    buildExpense({
+      title: 'Paragliding',
+      category: 'sight',
+      expenseType: 'refund',
+      amountMinor: 900_000,
+      payerId: asha.id,
+      participantIds,
+    }),
+  ];
+  const settlements = [rohan, asha].map(({ id }) =>
+    buildSettlement({ fromId: rohan.id, toId: asha.id, createdBy: id, createdAt: Date.now() }),
+  );
+  await writeGuest(trip.id, dadi);
+  await writeRevisions(trip.id, {
+    expenses: expenses.map((expense) => buildRevision(expense)),
+    settlements: settlements.map((settlement) => buildRevision(settlement)),
+  });
+  await getButton(page, t('payments.duplicate.cancel')).waitFor();
+  await captureScreen(page, 'balances-duplicate');
+
+  await getVisibleText(page, t('balances.combined', { personCount: 2 })).click();
+  await captureScreen(page, 'balances-detail');
+
+  await scrollToEnd(page);
+  await captureScreen(page, 'balances-detail-lines');
+
+  await getButton(page, t('common.back')).click();
+  await scrollToEnd(page);
+  await captureScreen(page, 'balances-no-vpa');
+});
