@@ -81,6 +81,8 @@ it('copies a profile edit to the member document', async () => {
 it('delivers a profile edit to the user’s other phone', async () => {
   const phone = await signUp('Asha');
   const otherPhone = await launchEmulatorPhone(phone.state.profile);
+  await waitForState(otherPhone, (state) => state.isTripListDownloaded);
+  await otherPhone.services.backend.waitForListeners();
 
   await phone.actions.updateProfile({ theme: 'dark' });
   await waitForState(otherPhone, ({ profile }) => profile.theme === 'dark');

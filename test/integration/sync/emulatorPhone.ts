@@ -16,10 +16,11 @@ import { FakeKeyValueStore } from '../../fakes/fakeKeyValueStore';
 import { FakeLifecycle } from '../../fakes/fakeLifecycle';
 import { FakeNetwork } from '../../fakes/fakeNetwork';
 import { Phone } from '../../sync/phone';
+import { trackListeners, type TrackedBackend } from './trackListeners';
 
 const STATE_TIMEOUT_MS = 100_000;
 
-export type EmulatorPhone = Phone<DataServices & { network: FakeNetwork }>;
+export type EmulatorPhone = Phone<DataServices & { backend: TrackedBackend; network: FakeNetwork }>;
 
 const openApps: FirebaseApp[] = [];
 const openPhones: EmulatorPhone[] = [];
@@ -41,7 +42,7 @@ export async function launchEmulatorPhone(
   ports?: EmulatorPorts,
 ): Promise<EmulatorPhone> {
   const phone: EmulatorPhone = await Phone.launch({
-    backend: createFirebaseBackend(createEmulatorApp(ports)),
+    backend: trackListeners(createFirebaseBackend(createEmulatorApp(ports))),
     keyValueStore: new FakeKeyValueStore(),
     network: new FakeNetwork(),
     lifecycle: new FakeLifecycle(),
@@ -87,8 +88,12 @@ export function waitForExpenseCount(phone: Phone, tripId: string, expenseCount: 
 }
 
 /** Returns the function that closes the trip. */
-export async function openDownloadedTrip(phone: Phone, tripId: string): Promise<() => void> {
+export async function openDownloadedTrip(
+  phone: EmulatorPhone,
+  tripId: string,
+): Promise<() => void> {
   const closeTrip = phone.actions.openTrip(tripId);
   await waitForState(phone, ({ trips }) => trips[tripId]?.isDownloaded === true);
+  await phone.services.backend.waitForListeners();
   return closeTrip;
 }
