@@ -87,14 +87,15 @@ async function deleteAuthUser(userId: string): Promise<void> {
 }
 
 /**
- * Every step is idempotent. The profile maps the contact to `userId` and outlives the user's other
- * data, so after a failure the same contact reaches the same account and can repeat the call.
+ * Every step is idempotent. The profile maps the contact to `userId` and outlives the trip data, so
+ * after a failure the same contact can repeat the call. The Auth user goes last, so a phone whose
+ * session ended during the call knows that the deletion is complete.
  */
 export async function deleteAccount(userId: string): Promise<null> {
   await eraseFromTrips(await listJoinedTripIds(userId), userId);
-  await deleteAuthUser(userId);
   await users.doc(userId).delete();
   // Another phone could create or join a trip for as long as the profile existed.
   await eraseFromTrips(await listActiveTripIds(userId), userId);
+  await deleteAuthUser(userId);
   return null;
 }

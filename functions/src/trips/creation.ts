@@ -38,7 +38,9 @@ export function createTrip(
         updatedAt,
       }),
     );
-    createMember(transaction, tripId, profile, 'owner');
+    // The owner of a trip that was created offline precedes the guests added before this call.
+    const joinedAt = Math.min(updatedAt, Date.now());
+    createMember(transaction, tripId, profile, { role: 'owner', joinedAt });
     return { inviteCode };
   });
 }

@@ -47,7 +47,7 @@ export function createMember(
   transaction: Transaction,
   tripId: string,
   profile: Profile,
-  role: Member['role'],
+  { role, joinedAt }: Pick<Member, 'role' | 'joinedAt'>,
 ) {
   const member: Member = {
     userId: profile.id,
@@ -57,7 +57,7 @@ export function createMember(
     status: 'active',
     delegateId: null,
     claimedGuestId: null,
-    joinedAt: Date.now(),
+    joinedAt,
     updatedAt: 0,
   };
   transaction.create(getMembers(tripId).doc(profile.id), addSyncedAt(member));

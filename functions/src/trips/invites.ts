@@ -38,7 +38,7 @@ async function addMember(transaction: Transaction, trip: Trip, profile: Profile)
   if (members.some((member) => member.userId === userId)) {
     updateMember(transaction, trip.id, userId, { status: 'active', displayName, upiVpa });
   } else {
-    createMember(transaction, trip.id, profile, 'member');
+    createMember(transaction, trip.id, profile, { role: 'member', joinedAt: Date.now() });
   }
   updateTrip(transaction, trip.id, { memberIds: [...trip.memberIds, userId] });
 }

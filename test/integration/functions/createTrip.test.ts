@@ -80,3 +80,9 @@ it.each([
 ])('refuses %s', async (_description, overrides) => {
   expect(await getFailure(callCreateTrip(owner, overrides))).toEqual({ reason: 'invalidRequest' });
 });
+
+it("dates the owner's membership from the creation on the phone", async () => {
+  await callCreateTrip(owner);
+
+  expect((await readMember(tripId, owner.id)).joinedAt).toBe(500);
+});

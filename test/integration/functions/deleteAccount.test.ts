@@ -116,8 +116,9 @@ it("refuses a join with a deleted account's token", async () => {
 
 it('erases a membership that another phone adds during the deletion', async () => {
   const { nonMember, tripId, code } = await createGroup();
-  jest.spyOn(getAuth(), 'deleteUser').mockImplementationOnce(async () => {
+  jest.spyOn(DocumentReference.prototype, 'delete').mockImplementationOnce(async () => {
     await callAsUser(nonMember, 'joinTrip', { code });
+    return database.doc(`users/${nonMember.id}`).delete();
   });
 
   await deleteAccount(nonMember.id);
