@@ -1,4 +1,5 @@
 import type { Expense, Settlement } from './schemas/records';
+import type { Share } from './splits';
 
 export interface Payment {
   userId: string;
@@ -42,23 +43,32 @@ export function computeNetBalances(
   expenses: readonly LedgerExpense[],
   settlements: readonly LedgerSettlement[],
 ): Map<string, number> {
-  const netBalances = new Map<string, number>();
-  function addAmount(userId: string, amountMinor: number) {
-    netBalances.set(userId, (netBalances.get(userId) ?? 0) + amountMinor);
+  const accounts = new Map<string, { netMinor: number }>();
+  function getAccount(userId: string) {
+    const account = accounts.get(userId) ?? { netMinor: 0 };
+    accounts.set(userId, account);
+    return account;
   }
 
   for (const expense of expenses) {
     if (expense.deleted) continue;
     const sign = getExpenseSign(expense);
-    for (const { userId, paidMinor } of getPayments(expense)) addAmount(userId, sign * paidMinor);
-    for (const { userId, shareMinor } of expense.shares) addAmount(userId, -sign * shareMinor);
+    for (const { userId, paidMinor } of getPayments(expense)) {
+      getAccount(userId).netMinor += sign * paidMinor;
+    }
+    // The app's hottest loop. Without a JIT, an iterator and a call per share double its cost.
+    const { shares } = expense;
+    for (let index = 0; index < shares.length; index++) {
+      const { userId, shareMinor } = shares[index] as Share;
+      (accounts.get(userId) ?? getAccount(userId)).netMinor -= sign * shareMinor;
+    }
   }
   for (const settlement of settlements) {
     if (settlement.deleted || settlement.status !== 'confirmed') continue;
-    addAmount(settlement.fromId, settlement.amountMinor);
-    addAmount(settlement.toId, -settlement.amountMinor);
+    getAccount(settlement.fromId).netMinor += settlement.amountMinor;
+    getAccount(settlement.toId).netMinor -= settlement.amountMinor;
   }
-  return netBalances;
+  return new Map([...accounts].map(([userId, { netMinor }]) => [userId, netMinor]));
 }
 
 /** Finds the largest creditor (`sign` 1) or debtor (`sign` -1). Ties go to the lower id. */

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '@/device/types';
-import { LOCALES, type Locale } from '@/domain/schemas/fields';
+import { selectLocale } from '@/domain/locale';
 import type { JsonStorage } from '@/storage/jsonStorage';
 import { PREFERENCES_KEY } from '@/storage/storageKeys';
 import { ignoreActionError } from '@/sync/failures';
@@ -19,10 +19,6 @@ export interface Preferences {
    * locale and theme until the result is called.
    */
   linkAccount: (account: Account) => Promise<Unsubscribe>;
-}
-
-function selectLocale(languageCodes: readonly string[]): Locale {
-  return languageCodes.flatMap((code) => LOCALES.filter((locale) => locale === code))[0] ?? 'en';
 }
 
 export async function loadPreferences(
