@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildExpense, buildRevision } from '@test/factories/records';
 
 import { pressButton, pressControl } from './support/actions';
-import { applyEvent, seedTrip } from './support/app';
+import { applyEvent, launchSignedIn, seedTrip } from './support/app';
 import { launchMembers, listSheetButtons, selectParticipantAction } from './support/members';
 
 /** Asha has paid ₹900 for all three. */
@@ -59,7 +59,7 @@ describe('Members', () => {
       server.callFunction(asha.id, 'removeMember', { tripId: trip.id, userId: rohan.id }),
     );
 
-    expect(screen.getByText(/can no longer be changed/)).toBeOnTheScreen();
+    expect(screen.getByText(/You were removed from this trip/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Add someone|Invite/ })).toBeNull();
   });
 
@@ -70,6 +70,32 @@ describe('Members', () => {
     await pressButton('Transfer ownership');
 
     expect(server.readTrip(trip.id).ownerId).toBe(rohan.id);
+  });
+});
+
+describe('Members that are not downloaded', () => {
+  async function openUndownloadedMembers() {
+    const { server, asha, rohan } = seedTrip();
+    const services = await launchSignedIn(server, rohan);
+    jest.spyOn(services.backend, 'listenToMembers').mockReturnValue(() => undefined);
+    await applyEvent(() => server.addTrip([asha, rohan], { name: 'Goa' }));
+    await pressButton('Goa');
+    await pressButton('Members');
+    return services;
+  }
+
+  it('show a skeleton while online', async () => {
+    await openUndownloadedMembers();
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('ask for a network while offline', async () => {
+    const services = await openUndownloadedMembers();
+
+    await applyEvent(() => services.network.setOnline(false));
+
+    expect(screen.getByText('Members aren’t on this phone yet')).toBeOnTheScreen();
   });
 });
 

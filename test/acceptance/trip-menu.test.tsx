@@ -99,6 +99,16 @@ describe('Leaving a trip', () => {
     });
   });
 
+  it('is disabled while the trip has a failed change', async () => {
+    const { services } = await openTripHome('rohan');
+    services.backend.nextFailure = { reason: 'invalidRequest' };
+    await addGuest();
+
+    await selectParticipantAction('Rohan', 'Leave trip');
+
+    expect(screen.getByRole('button', { name: 'Leave' })).toBeDisabled();
+  });
+
   it('is refused while a pending change cannot be pushed', async () => {
     const { services } = await openTripHome('rohan');
     services.backend.isReachable = false;

@@ -29,7 +29,7 @@ test("removal makes the member's copy read-only", async ({ openPhone }) => {
 
   await getButton(ownerPage, 'Remove').click();
 
-  await expect(getVisibleText(memberPage, /can no longer be changed/)).toBeVisible();
+  await expect(getVisibleText(memberPage, /You were removed from this trip/)).toBeVisible();
 });
 
 test('an owner leaves after choosing a successor', async ({ openPhone }) => {

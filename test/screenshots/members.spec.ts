@@ -100,9 +100,9 @@ test('trip menu', async ({ openPhone, demoUsers, t }) => {
   await clickSheetButton(page, t('common.cancel'));
   await openMenu();
   await clickSheetButton(page, t('members.actions.leaveTrip'));
-  await page.getByRole('radio', { name: 'Rohan' }).click();
   await captureScreen(page, 'members-trip-leave');
 
+  await page.getByRole('radio', { name: 'Rohan' }).click();
   await clickSheetButton(page, t('members.leave.confirm'));
   await openMenu();
   await clickSheetButton(page, t('members.actions.removeLocalTrip'));

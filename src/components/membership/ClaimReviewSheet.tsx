@@ -25,7 +25,7 @@ function Identity({ avatar, name, caption }: IdentityProps) {
   return (
     <View className="flex-1 items-center">
       {avatar}
-      <Typography weight="medium" numberOfLines={3} className="mt-2 self-stretch text-center">
+      <Typography variant="label" numberOfLines={2} className="mt-2 self-stretch text-center">
         {name}
       </Typography>
       <Typography variant="caption" color="foregroundMuted" className="text-center">

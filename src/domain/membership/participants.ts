@@ -1,4 +1,5 @@
 import { getActiveParticipants } from '../roster';
+import { getUnavailableReason } from '../settling/availability';
 import type { TripData } from '../tripData';
 import { getDelegateId, listDependants } from './delegates';
 import { listClaimableGuests } from './guestClaims';
@@ -54,12 +55,12 @@ export function hasOwnGuests(tripData: TripMembership, userId: string): boolean 
 
 /** Returns undefined if the balance is settled, or unknown because revisions are missing. */
 export function findOpenBalance(
-  { roster, balances, isDownloaded, isUpdateRequired }: TripMembership,
+  tripData: TripMembership,
   participantId: string,
 ): OpenBalance | undefined {
-  const delegateId = getDelegateId(roster, participantId);
-  const netMinor = balances.settlerBalances.get(delegateId ?? participantId) ?? 0;
-  if (netMinor === 0 || !isDownloaded || isUpdateRequired) return undefined;
+  const delegateId = getDelegateId(tripData.roster, participantId);
+  const netMinor = tripData.balances.settlerBalances.get(delegateId ?? participantId) ?? 0;
+  if (netMinor === 0 || getUnavailableReason(tripData) !== null) return undefined;
 
   const amountMinor = Math.abs(netMinor);
   if (delegateId !== null) return { kind: 'joint', amountMinor };

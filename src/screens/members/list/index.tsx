@@ -20,7 +20,8 @@ export function MembersScreen({ navigation, route }: ScreenProps<'Members'>) {
   const { t } = useTranslation();
   const tripData = useTrip(tripId);
   const isOnline = useAccountState((state) => state.isOnline);
-  const isEditable = tripData.access === 'active';
+  const { access } = tripData;
+  const isEditable = access === 'active';
   const isAwaitingMembers = isEditable && tripData.members.length === 0;
 
   return (
@@ -37,7 +38,9 @@ export function MembersScreen({ navigation, route }: ScreenProps<'Members'>) {
       }
     >
       <SyncBanner />
-      {!isEditable && <Banner icon={LockClosedIcon} message={t('errors.action.readOnly')} />}
+      {!isEditable && (
+        <Banner tone="other" icon={LockClosedIcon} message={t(`sync.notices.${access}`)} />
+      )}
       <ClaimReviewPrompt tripData={tripData} />
       {isAwaitingMembers && isOnline && <SkeletonList />}
       {isAwaitingMembers && !isOnline && (

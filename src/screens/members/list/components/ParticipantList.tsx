@@ -54,7 +54,7 @@ function ParticipantRow({
           </Typography>
         )}
         {note !== undefined && (
-          <Typography variant="caption" color="foregroundMuted" numberOfLines={3}>
+          <Typography variant="caption" weight="regular" color="foregroundMuted" numberOfLines={3}>
             {note}
           </Typography>
         )}

@@ -40,7 +40,8 @@ export function useParticipantMenu(tripData: TripData, participantId: string) {
   }
 
   const handlers: Record<ParticipantAction, () => void> = {
-    viewBalance: () => navigation.navigate('BalanceDetail', { tripId, participantId }),
+    viewBalance: () =>
+      navigation.navigate('BalanceDetail', { tripId, participantId, isCombined: true }),
     editProfile: () => navigation.navigate('ProfileEdit'),
     chooseDelegate: sheets.delegate.open,
     claimGuest: sheets.claim.open,
