@@ -79,7 +79,12 @@ test('a family with long names and large amounts', async ({ openPhone, appLocale
       title: 'Pokhara hotel',
       category: 'stay',
       amountMinor: 3_400_000,
-      originalAmount: { currency: 'NPR', amountMinor: 5_440_000, exchangeRate: '1.6', rateBaseCurrency: 'INR' },
+      originalAmount: {
+        currency: 'NPR',
+        amountMinor: 5_440_000,
+        exchangeRate: '1.6',
+        rateBaseCurrency: 'INR',
+      },
       payerId: rohan.id,
       coPayers: [{ userId: dadi.id, paidMinor: 1_000_000, originalPaidMinor: 1_600_000 }],
       participantIds,

@@ -16,7 +16,10 @@ const repeat = buildSettlement({ id: 'repeat', createdBy: 'user-a', createdAt: 2
 it.each<[string, Partial<Settlement>]>([
   ['recorded by the payee too', {}],
   ['recorded under a merged guest', { fromId: mergedGuest.id }],
-  ['left pending before the payer recorded it', { status: 'pending', createdBy: 'user-b', createdAt: 0 }],
+  [
+    'left pending before the payer recorded it',
+    { status: 'pending', createdBy: 'user-b', createdAt: 0 },
+  ],
 ])('flags a payment %s', (_description, changes) => {
   expect(findDuplicateIds(roster, [original, { ...repeat, ...changes }])).toEqual(['repeat']);
 });
@@ -45,5 +48,8 @@ it('flags one record for each of two instalments that both people recorded', () 
     { ...repeat, id: 'second-repeat', createdAt: 4_000 },
   ];
 
-  expect(findDuplicateIds(roster, [original, repeat, ...laterRecords])).toEqual(['repeat', 'second-repeat']);
+  expect(findDuplicateIds(roster, [original, repeat, ...laterRecords])).toEqual([
+    'repeat',
+    'second-repeat',
+  ]);
 });

@@ -39,7 +39,9 @@ describe('explainBalance', () => {
     ['a payer', buildExpense({ payerId: 'user-b' }), { paid: 90_000, share: -30_000 }],
     [
       'a co-payer',
-      buildExpense({ coPayers: [{ userId: 'user-b', paidMinor: 20_000, originalPaidMinor: null }] }),
+      buildExpense({
+        coPayers: [{ userId: 'user-b', paidMinor: 20_000, originalPaidMinor: null }],
+      }),
       { paid: 20_000, share: -30_000 },
     ],
     [
@@ -106,13 +108,21 @@ describe('explainBalance', () => {
     ['settlerBalances', true],
   ] as const)('sums to the entry in %s', (balanceKind, isCombined) => {
     fc.assert(
-      fc.property(fc.array(expenseArbitrary), fc.array(settlementArbitrary), (expenses, settlements) => {
-        const balances = computeTripBalances(roster, expenses, settlements)[balanceKind];
+      fc.property(
+        fc.array(expenseArbitrary),
+        fc.array(settlementArbitrary),
+        (expenses, settlements) => {
+          const balances = computeTripBalances(roster, expenses, settlements)[balanceKind];
 
-        const { netMinor } = explainBalance(getLedgerIds(roster, 'user-b', isCombined), expenses, settlements);
+          const { netMinor } = explainBalance(
+            getLedgerIds(roster, 'user-b', isCombined),
+            expenses,
+            settlements,
+          );
 
-        expect(netMinor).toBe(balances.get('user-b') ?? 0);
-      }),
+          expect(netMinor).toBe(balances.get('user-b') ?? 0);
+        },
+      ),
       { seed: 1 },
     );
   });

@@ -22,10 +22,19 @@ it('lists the transfers of the user first', () => {
 
 it.each<[string, Partial<Settlement>, number[]]>([
   ['a pending settlement to every transfer of its payer', { status: 'pending' }, [1, 1, 0]],
-  ['the pending settlement of a dependent to the settler', { status: 'pending', fromId: dependentGuest.id }, [1, 1, 0]],
+  [
+    'the pending settlement of a dependent to the settler',
+    { status: 'pending', fromId: dependentGuest.id },
+    [1, 1, 0],
+  ],
   ['a cancelled settlement to no transfer', { status: 'cancelled' }, [0, 0, 0]],
 ])('attaches %s', (_description, overrides, expectedCounts) => {
-  const openTransfers = listOpenTransfers(roster, transfers, [buildSettlement(overrides)], 'user-b');
+  const openTransfers = listOpenTransfers(
+    roster,
+    transfers,
+    [buildSettlement(overrides)],
+    'user-b',
+  );
 
   expect(openTransfers.map((entry) => entry.pendingSettlements.length)).toEqual(expectedCounts);
 });

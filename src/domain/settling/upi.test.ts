@@ -12,11 +12,23 @@ it.each([
 });
 
 it.each([
-  ['INR', 'asha@examplebank', { vpa: 'asha@examplebank', payeeName: 'Asha', amountMinor: 30_000, transactionNote: 'Spiti Valley' }],
+  [
+    'INR',
+    'asha@examplebank',
+    {
+      vpa: 'asha@examplebank',
+      payeeName: 'Asha',
+      amountMinor: 30_000,
+      transactionNote: 'Spiti Valley',
+    },
+  ],
   ['INR', null, null],
   ['NPR', 'asha@examplebank', null],
 ] as const)('getUpiPayment handles currency %s and upiVpa %s', (currency, upiVpa, expected) => {
-  const tripData = { trip: buildTrip({ currency }), roster: buildRoster([buildMember({ upiVpa })], []) };
+  const tripData = {
+    trip: buildTrip({ currency }),
+    roster: buildRoster([buildMember({ upiVpa })], []),
+  };
   const transfer = { fromId: 'user-b', toId: 'user-a', amountMinor: 30_000 };
 
   expect(getUpiPayment(tripData, transfer)).toEqual(expected);

@@ -55,7 +55,10 @@ function ReferenceForm({ tripData, settlement }: { tripData: TripData; settlemen
   );
 
   return (
-    <FormScreen title={t('payments.reference.title')} footer={<SubmitButton action={submitAction} />}>
+    <FormScreen
+      title={t('payments.reference.title')}
+      footer={<SubmitButton action={submitAction} />}
+    >
       <Card>
         <TransferHeading
           tripData={tripData}

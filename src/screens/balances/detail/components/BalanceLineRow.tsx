@@ -30,6 +30,7 @@ function listRecordDetails(t: TFunction, source: BalanceLine['source']): string[
   const { expenseType, amountMinor, currency, originalAmount, coPayers } = source.record;
   const hasSeveralPayers = expenseType === 'purchase' && coPayers.length > 0;
   return compact([
+    expenseType === 'refund' && t('balances.detail.refund'),
     originalAmount &&
       `${formatAmountMinor(originalAmount.amountMinor, originalAmount.currency)} = ${formatAmountMinor(amountMinor, currency)}`,
     hasSeveralPayers && t('balances.detail.payerCount', { payerCount: coPayers.length + 1 }),
@@ -80,7 +81,9 @@ export const BalanceLineRow = memo(function BalanceLineRow({
           <IconCircle icon={BanknotesIcon} tone="accent" diameter={ICON_DIAMETER} />
         )}
         <View className="flex-1">
-          <AmountLine title={isExpense ? source.record.title : text.describeTransfer(source.record, 'paid')}>
+          <AmountLine
+            title={isExpense ? source.record.title : text.describeTransfer(source.record, 'paid')}
+          >
             {unsyncedRecordIds.has(source.record.id) && <UnsyncedMarker />}
             <Typography weight="semibold" color={getNetColor(netMinor)}>
               {text.formatSignedAmount(netMinor)}

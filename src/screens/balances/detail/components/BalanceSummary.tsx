@@ -35,7 +35,12 @@ export function BalanceSummary({ tripData, balance }: BalanceSummaryProps) {
           </View>
         </View>
         <View>
-          <Typography variant="display" color={getNetColor(netMinor)} numberOfLines={1} adjustsFontSizeToFit>
+          <Typography
+            variant="display"
+            color={getNetColor(netMinor)}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {text.formatAmount(netMinor)}
           </Typography>
           {personCount > 1 && (
@@ -48,7 +53,11 @@ export function BalanceSummary({ tripData, balance }: BalanceSummaryProps) {
       {totals.length > 0 && (
         <View className="gap-2 rounded-2xl bg-surface-inset p-3.5">
           {totals.map((total) => (
-            <AmountLine key={total.kind} title={t(`balances.detail.totals.${total.kind}`)} variant="label">
+            <AmountLine
+              key={total.kind}
+              title={t(`balances.detail.totals.${total.kind}`)}
+              variant="label"
+            >
               <Typography weight="semibold">{text.formatSignedAmount(total.netMinor)}</Typography>
             </AmountLine>
           ))}

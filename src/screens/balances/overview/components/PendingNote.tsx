@@ -10,7 +10,13 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useBalanceText } from '../../hooks/useBalanceText';
 import { CardNote } from './CardNote';
 
-export function PendingNote({ tripData, transfer }: { tripData: TripData; transfer: OpenTransfer }) {
+export function PendingNote({
+  tripData,
+  transfer,
+}: {
+  tripData: TripData;
+  transfer: OpenTransfer;
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const text = useBalanceText(tripData);
@@ -31,7 +37,12 @@ export function PendingNote({ tripData, transfer }: { tripData: TripData; transf
       onPress={() => navigation.navigate('Payments', { tripId: tripData.trip.id })}
     >
       {transfer.pendingSettlements.map((settlement) => (
-        <Badge key={settlement.id} tone="warning" icon={ClockIcon} label={getBadgeLabel(settlement)} />
+        <Badge
+          key={settlement.id}
+          tone="warning"
+          icon={ClockIcon}
+          label={getBadgeLabel(settlement)}
+        />
       ))}
     </CardNote>
   );

@@ -59,7 +59,9 @@ export function TransferActions({
         )}
         <CardButton
           label={t('balances.transfer.markSettled')}
-          onPress={() => navigation.navigate('SettlementEdit', { tripId, fromId, toId, amountMinor })}
+          onPress={() =>
+            navigation.navigate('SettlementEdit', { tripId, fromId, toId, amountMinor })
+          }
         />
       </View>
       {isPayer && upiTransfer && (

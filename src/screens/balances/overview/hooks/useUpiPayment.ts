@@ -30,7 +30,10 @@ export function useUpiPayment(trip: Trip) {
 
   async function listInstalledApps(): Promise<UpiApp[]> {
     const apps = Platform.OS === 'ios' ? IOS_UPI_APPS : [SYSTEM_UPI_APP];
-    const results = await Promise.all(apps.map(({ baseUrl }) => links.canOpenUrl(baseUrl)));
+    // iOS rejects the query for a scheme that Info.plist does not declare.
+    const results = await Promise.all(
+      apps.map(({ baseUrl }) => links.canOpenUrl(baseUrl).catch(() => false)),
+    );
     return apps.filter((_app, index) => results[index]);
   }
 
@@ -50,7 +53,11 @@ export function useUpiPayment(trip: Trip) {
       createdAt: getNow(),
     };
     await saveSettlement(settlement);
-    await localValues.setValue(AWAITED_PAYMENT_KEY, { tripId: trip.id, settlementId, vpa: upiPayment.vpa });
+    await localValues.setValue(AWAITED_PAYMENT_KEY, {
+      tripId: trip.id,
+      settlementId,
+      vpa: upiPayment.vpa,
+    });
     try {
       await links.openUrl(buildUpiAppLink(app, { ...upiPayment, settlementId }));
     } catch {

@@ -12,7 +12,8 @@ export function useSortedSettlements(settlements: readonly Revision<'settlements
     () => new Set(settlements.filter(({ status }) => status === 'pending').map(({ id }) => id)),
   );
   return useMemo(
-    () => orderBy(settlements, [({ id }) => pendingIds.has(id), 'createdAt', 'id'], ['desc', 'desc']),
+    () =>
+      orderBy(settlements, [({ id }) => pendingIds.has(id), 'createdAt', 'id'], ['desc', 'desc']),
     [settlements, pendingIds],
   );
 }

@@ -30,7 +30,12 @@ export function QuestionSheet({
     <Sheet isOpen={isOpen} onClose={() => onAnswer('pending')}>
       <TransferAvatars roster={tripData.roster} transfer={settlement} size="large" />
       <View>
-        <Typography variant="display" numberOfLines={1} adjustsFontSizeToFit className="text-center">
+        <Typography
+          variant="display"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="text-center"
+        >
           {text.formatAmount(settlement.amountMinor)}
         </Typography>
         <Typography variant="detail" color="foregroundMuted" className="text-center">
@@ -45,7 +50,11 @@ export function QuestionSheet({
           {t('payments.question.hint')}
         </Typography>
       </View>
-      <Button icon={CheckIcon} label={t('payments.question.yes')} onPress={() => onAnswer('confirmed')} />
+      <Button
+        icon={CheckIcon}
+        label={t('payments.question.yes')}
+        onPress={() => onAnswer('confirmed')}
+      />
       <View className="flex-row gap-2">
         <Button
           variant="secondary"

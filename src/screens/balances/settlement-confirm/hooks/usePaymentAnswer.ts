@@ -34,7 +34,8 @@ export function usePaymentAnswer({ tripData, settlement, isAwaited }: ReturnedPa
       message: t('payments.saved.confirmed'),
       action: {
         label: t('payments.reference.add'),
-        onPress: () => navigation.navigate('PaymentReference', { tripId, settlementId: settlement.id }),
+        onPress: () =>
+          navigation.navigate('PaymentReference', { tripId, settlementId: settlement.id }),
       },
     });
   }

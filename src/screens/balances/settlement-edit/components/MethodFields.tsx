@@ -30,7 +30,9 @@ interface MethodFieldsProps {
 export function MethodFields({ form, currency, onSubmit }: MethodFieldsProps) {
   const { t } = useTranslation();
   const { field } = useController({ control: form.control, name: 'method' });
-  const options = METHOD_OPTIONS.filter(({ method }) => method !== 'upi' || isUpiCurrency(currency));
+  const options = METHOD_OPTIONS.filter(
+    ({ method }) => method !== 'upi' || isUpiCurrency(currency),
+  );
 
   function selectMethod(method: Settlement['method']) {
     field.onChange(method);
