@@ -4,6 +4,7 @@ import sumBy from 'lodash/sumBy';
 import { buildMergedRoster } from '@test/factories/mergedRoster';
 import { buildExpense } from '@test/factories/records';
 
+import { buildRoster } from '../roster';
 import { CATEGORIES } from '../schemas/fields';
 import {
   computeDayTotals,
@@ -64,6 +65,20 @@ describe('computeDayTotals', () => {
 });
 
 describe('sumPositions', () => {
+  it('recomputes a cached position after a guest is merged', () => {
+    const expenses = [buildExpense({ participantIds: ['guest-merged'] })];
+    sumPositions(expenses, buildRoster([], []), 'user-b');
+
+    expect(sumPositions(expenses, roster, 'user-b').shareMinor).toBe(90_000);
+  });
+
+  it('recomputes a cached position for another participant', () => {
+    const expenses = [buildExpense()];
+    sumPositions(expenses, roster, 'user-a');
+
+    expect(sumPositions(expenses, roster, 'user-b').paidMinor).toBe(0);
+  });
+
   it('subtracts refunds', () => {
     expect(sumPositions([buildExpense(), refund], roster, 'user-a')).toEqual({
       paidMinor: 60_000,

@@ -42,6 +42,17 @@ function sumSpendingBy(expenses: readonly Expense[], field: 'category' | 'date')
   return totals;
 }
 
+/** Expenses are immutable, so a sum after one save reads the shares of that expense only. */
+const positionCache = new WeakMap<Expense, Position & { roster: Roster; participantId: string }>();
+
+function getCachedPosition(expense: Expense, roster: Roster, participantId: string): Position {
+  const cached = positionCache.get(expense);
+  if (cached?.roster === roster && cached.participantId === participantId) return cached;
+  const position = getPosition(expense, roster, participantId);
+  positionCache.set(expense, { roster, participantId, ...position });
+  return position;
+}
+
 /** Returns what one participant paid and their share, both net of refunds. */
 export function sumPositions(
   expenses: readonly Expense[],
@@ -50,7 +61,7 @@ export function sumPositions(
 ): Position {
   const total = { paidMinor: 0, shareMinor: 0 };
   for (const expense of expenses) {
-    const { paidMinor, shareMinor } = getPosition(expense, roster, participantId);
+    const { paidMinor, shareMinor } = getCachedPosition(expense, roster, participantId);
     total.paidMinor += getExpenseSign(expense) * paidMinor;
     total.shareMinor += getExpenseSign(expense) * shareMinor;
   }
