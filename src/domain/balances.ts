@@ -43,32 +43,29 @@ export function computeNetBalances(
   expenses: readonly LedgerExpense[],
   settlements: readonly LedgerSettlement[],
 ): Map<string, number> {
-  const accounts = new Map<string, { netMinor: number }>();
-  function getAccount(userId: string) {
-    const account = accounts.get(userId) ?? { netMinor: 0 };
-    accounts.set(userId, account);
-    return account;
+  // An object interns its keys, whereas a Map compares each parsed id character by character.
+  const nets = Object.create(null) as Record<string, number>;
+  function addAmount(userId: string, amountMinor: number) {
+    nets[userId] = (nets[userId] ?? 0) + amountMinor;
   }
 
   for (const expense of expenses) {
     if (expense.deleted) continue;
-    const sign = getExpenseSign(expense);
-    for (const { userId, paidMinor } of getPayments(expense)) {
-      getAccount(userId).netMinor += sign * paidMinor;
-    }
-    // The app's hottest loop. Without a JIT, an iterator and a call per share double its cost.
     const { shares } = expense;
+    const sign = getExpenseSign(expense);
+    for (const { userId, paidMinor } of getPayments(expense)) addAmount(userId, sign * paidMinor);
+    // Runs for every share after every save, so it uses no iterator and no call: Hermes has no JIT.
     for (let index = 0; index < shares.length; index++) {
       const { userId, shareMinor } = shares[index] as Share;
-      (accounts.get(userId) ?? getAccount(userId)).netMinor -= sign * shareMinor;
+      nets[userId] = (nets[userId] ?? 0) - sign * shareMinor;
     }
   }
   for (const settlement of settlements) {
     if (settlement.deleted || settlement.status !== 'confirmed') continue;
-    getAccount(settlement.fromId).netMinor += settlement.amountMinor;
-    getAccount(settlement.toId).netMinor -= settlement.amountMinor;
+    addAmount(settlement.fromId, settlement.amountMinor);
+    addAmount(settlement.toId, -settlement.amountMinor);
   }
-  return new Map([...accounts].map(([userId, { netMinor }]) => [userId, netMinor]));
+  return new Map(Object.entries(nets));
 }
 
 /** Finds the largest creditor (`sign` 1) or debtor (`sign` -1). Ties go to the lower id. */
