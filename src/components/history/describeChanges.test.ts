@@ -6,7 +6,12 @@ import { createDateFormatter } from '@/i18n/dateFormatter';
 import { createParticipantNames } from '@/i18n/participantNames';
 import { buildGuest, buildMember, buildTrip } from '@test/factories/documents';
 import { buildEdit } from '@test/factories/history';
-import { buildActivity, buildExpense, buildRevision, buildSettlement } from '@test/factories/records';
+import {
+  buildActivity,
+  buildExpense,
+  buildRevision,
+  buildSettlement,
+} from '@test/factories/records';
 
 import { describeChangesSince, describeEntry } from './describeChanges';
 import type { HistoryContext } from './useHistoryContext';
@@ -42,12 +47,20 @@ function describeExpenseEdit(before: ExpenseFields, after: ExpenseFields, author
 function buildWeights(ashaWeight: number, rohanWeight: number): ExpenseFields {
   return {
     participantIds: ['user-a', 'user-b'],
-    weights: [{ userId: 'user-a', weight: ashaWeight }, { userId: 'user-b', weight: rohanWeight }],
+    weights: [
+      { userId: 'user-a', weight: ashaWeight },
+      { userId: 'user-b', weight: rohanWeight },
+    ],
   };
 }
 
-function buildNprAmount(exchangeRate: string | null, rateBaseCurrency: 'INR' | 'NPR'): ExpenseFields {
-  return { originalAmount: { currency: 'NPR', amountMinor: 144_000, exchangeRate, rateBaseCurrency } };
+function buildNprAmount(
+  exchangeRate: string | null,
+  rateBaseCurrency: 'INR' | 'NPR',
+): ExpenseFields {
+  return {
+    originalAmount: { currency: 'NPR', amountMinor: 144_000, exchangeRate, rateBaseCurrency },
+  };
 }
 
 describe('describeEntry', () => {
@@ -69,18 +82,38 @@ describe('describeEntry', () => {
     ['Notes: With tip → None', { notes: 'With tip' }, { notes: null }],
     ['Activity: None → Key Monastery', {}, { activityId: activity.id }],
     ['Paid by: Asha → Dadi', {}, { payerId: 'guest-dadi' }],
-    ['Paid by: Asha → Asha ₹600 + Rohan ₹300', {}, { coPayers: [{ userId: 'user-b', paidMinor: 30_000, originalPaidMinor: null }] }],
+    [
+      'Paid by: Asha → Asha ₹600 + Rohan ₹300',
+      {},
+      { coPayers: [{ userId: 'user-b', paidMinor: 30_000, originalPaidMinor: null }] },
+    ],
     ['Type: Expense → Refund', {}, { expenseType: 'refund' }],
     ['Received by: Asha → You', { expenseType: 'refund' }, { payerId: 'user-c' }],
     ['Your share: Even → None', {}, { participantIds: ['user-a', 'user-b'] }],
     ['Dadi’s share: None → Even', {}, { participantIds: ['guest-dadi'] }],
     ['Split: Even → Shares', {}, { splitMode: 'shares', ...buildWeights(1, 1) }],
-    ['Asha’s share: 1 share → 2 shares', { splitMode: 'shares', ...buildWeights(1, 1) }, buildWeights(2, 1)],
-    ['Rohan’s share: 50% → 66.67%', { splitMode: 'percent', ...buildWeights(5000, 5000) }, buildWeights(3333, 6667)],
+    [
+      'Asha’s share: 1 share → 2 shares',
+      { splitMode: 'shares', ...buildWeights(1, 1) },
+      buildWeights(2, 1),
+    ],
+    [
+      'Rohan’s share: 50% → 66.67%',
+      { splitMode: 'percent', ...buildWeights(5000, 5000) },
+      buildWeights(3333, 6667),
+    ],
     ['Asha’s share: ₹300 → ₹900', { splitMode: 'custom' }, { participantIds: ['user-a'] }],
     ['In another currency: None → NPR\u00A01,440', {}, buildNprAmount(null, 'INR')],
-    ['Rate: 1 INR = 1.6 NPR → 1 NPR = 0.625 INR', buildNprAmount('1.6', 'INR'), buildNprAmount('0.625', 'NPR')],
-    ['Asha’s share: NPR\u00A0720 → NPR\u00A0440', { splitMode: 'custom', ...buildNprAmount('1.6', 'INR'), ...buildWeights(72_000, 72_000) }, buildWeights(44_000, 100_000)],
+    [
+      'Rate: 1 INR = 1.6 NPR → 1 NPR = 0.625 INR',
+      buildNprAmount('1.6', 'INR'),
+      buildNprAmount('0.625', 'NPR'),
+    ],
+    [
+      'Asha’s share: NPR\u00A0720 → NPR\u00A0440',
+      { splitMode: 'custom', ...buildNprAmount('1.6', 'INR'), ...buildWeights(72_000, 72_000) },
+      buildWeights(44_000, 100_000),
+    ],
   ])('describes the expense change "%s"', (expected, before, after) => {
     expect(describeExpenseEdit(before, after)?.details).toContain(expected);
   });
@@ -107,7 +140,10 @@ describe('describeEntry', () => {
 
   it('describes the cancellation of a payment', () => {
     const payment = buildRevision(buildSettlement());
-    const entries = buildEntries('settlements', [payment, buildEdit(payment, { status: 'cancelled' })]);
+    const entries = buildEntries('settlements', [
+      payment,
+      buildEdit(payment, { status: 'cancelled' }),
+    ]);
 
     const details = entries.flatMap((entry) => describeEntry(context, entry).details);
 

@@ -5,18 +5,25 @@ import { Banner } from '@/components/common/Banner';
 import type { TripData } from '@/domain/tripData';
 import { useAccountState } from '@/hooks/useAccount';
 
-/** Says that a trip's data is incomplete, unless its download is in progress. */
+function getNoticeKey({ access, isDownloaded, isUpdateRequired }: TripData, isOnline: boolean) {
+  if (isUpdateRequired) return 'updateRequired';
+  if (isDownloaded) return null;
+  if (access !== 'active') return 'incomplete';
+  return isOnline ? null : 'notDownloaded';
+}
+
+/** Says why a trip's data is incomplete, unless its download is in progress. */
 export function DownloadNotice({ tripData, className }: { tripData: TripData; className: string }) {
   const { t } = useTranslation();
   const isOnline = useAccountState((state) => state.isOnline);
-  const isActive = tripData.access === 'active';
-  if (tripData.isDownloaded || (isActive && isOnline)) return null;
+  const noticeKey = getNoticeKey(tripData, isOnline);
+  if (noticeKey === null) return null;
 
   return (
     <Banner
       icon={CloudArrowDownIcon}
       tone="accent"
-      message={t(isActive ? 'sync.notices.notDownloaded' : 'sync.notices.incomplete')}
+      message={t(`sync.notices.${noticeKey}`)}
       className={className}
     />
   );

@@ -1,43 +1,60 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import ArrowPathIcon from 'react-native-heroicons/outline/ArrowPathIcon';
+import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 
 import { Button } from '@/components/common/Button';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { TextButton } from '@/components/common/TextButton';
 import type { OutboxOp } from '@/sync/outboxOp';
 
 import type { FailedOpActions } from './useFailedOpActions';
 
-interface FailedOpButtonsProps {
+export function FailedOpButtons({ op, actions }: { op: OutboxOp; actions: FailedOpActions }) {
+  const { t } = useTranslation();
+  return (
+    <View className="-mb-2 flex-row flex-wrap gap-x-6">
+      {actions.canRetryOp(op) && (
+        <TextButton
+          label={t('sync.outbox.retry')}
+          icon={ArrowPathIcon}
+          onPress={() => actions.retryOps([op])}
+        />
+      )}
+      <TextButton
+        label={t('sync.outbox.discard')}
+        icon={TrashIcon}
+        color="foregroundMuted"
+        onPress={() => actions.discardOps([op])}
+      />
+    </View>
+  );
+}
+
+interface BulkOpButtonsProps {
   ops: readonly OutboxOp[];
   actions: FailedOpActions;
 }
 
-/** Retry and Discard for one failed op, or for all of them. A read-only trip has no Retry. */
-export function FailedOpButtons({ ops, actions }: FailedOpButtonsProps) {
+export function BulkOpButtons({ ops, actions }: BulkOpButtonsProps) {
   const { t } = useTranslation();
-  const retryAction = useAsyncAction(() => actions.retryOps(ops));
-  const discardAction = useAsyncAction(() => actions.discardOps(ops));
-  const isBulk = ops.length > 1;
-
   return (
     <View className="flex-row gap-2">
+      {ops.some(actions.canRetryOp) && (
+        <Button
+          label={t('sync.outbox.retryAll')}
+          size="compact"
+          className="flex-1"
+          isPending={actions.isRetrying}
+          onPress={() => actions.retryOps(ops)}
+        />
+      )}
       <Button
-        label={t(isBulk ? 'sync.outbox.discardAll' : 'sync.outbox.discard')}
+        label={t('sync.outbox.discardAll')}
         variant="secondary"
         size="compact"
         className="flex-1"
-        isPending={discardAction.isPending}
-        onPress={discardAction.run}
+        onPress={() => actions.discardOps(ops)}
       />
-      {ops.some(actions.canRetryOp) && (
-        <Button
-          label={t(isBulk ? 'sync.outbox.retryAll' : 'sync.outbox.retry')}
-          size="compact"
-          className="flex-1"
-          isPending={retryAction.isPending}
-          onPress={retryAction.run}
-        />
-      )}
     </View>
   );
 }

@@ -18,18 +18,22 @@ export function OutboxRow({ op, children }: PropsWithChildren<{ op: OutboxOp }>)
   const { t } = useTranslation();
   const dates = useDateFormatter();
   const { userId } = useAccount();
-  const tripName = useAccountState((state) => op.tripId && state.tripSummaries[op.tripId]?.trip.name);
-  const roster = useAccountState((state) => (op.tripId ? state.trips[op.tripId]?.roster : undefined));
+  const tripName = useAccountState(
+    (state) => op.tripId && state.tripSummaries[op.tripId]?.trip.name,
+  );
+  const roster = useAccountState((state) =>
+    op.tripId ? state.trips[op.tripId]?.roster : undefined,
+  );
   const names = roster && createParticipantNames(t, roster, userId);
   const { title, amount, icon, tone } = describeOp({ t, dates, names }, op);
   const action = getOpAction(op);
   const captions = [t(`sync.actions.${action}`), tripName, dates.formatInstant(op.createdAt)];
 
   return (
-    <View className="gap-2.5 py-3">
-      <View accessible className="flex-row gap-3">
-        <IconCircle icon={icon} tone={tone} diameter={40} />
-        <View className="flex-1 gap-0.5">
+    <View className="flex-row gap-3 py-3">
+      <IconCircle icon={icon} tone={tone} diameter={40} />
+      <View className="flex-1">
+        <View accessible className="gap-0.5">
           <RecordHeading title={title} amount={amount} isDeleted={action === 'deleted'} />
           <Typography variant="caption" weight="regular" color="foregroundMuted">
             {compact(captions).join(' · ')}
@@ -40,8 +44,8 @@ export function OutboxRow({ op, children }: PropsWithChildren<{ op: OutboxOp }>)
             </Typography>
           )}
         </View>
+        {children}
       </View>
-      {children}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { Sheet, type SheetControls } from '@/components/overlays/Sheet';
 import { usePagination } from '@/hooks/usePagination';
 import type { OutboxOp } from '@/sync/outboxOp';
 
-import { FailedOpButtons } from './FailedOpButtons';
+import { BulkOpButtons, FailedOpButtons } from './FailedOpButtons';
 import { OutboxRow } from './OutboxRow';
 import { useFailedOpActions, type FailedOpActions } from './useFailedOpActions';
 
@@ -51,11 +51,11 @@ function OutboxSection({ status, ops, actions }: OutboxSectionProps) {
   return (
     <>
       <SectionLabel title={t(`sync.outbox.${status}`, { total: ops.length })} />
-      {actions && ops.length > 1 && <FailedOpButtons ops={ops} actions={actions} />}
+      {actions && ops.length > 1 && <BulkOpButtons ops={ops} actions={actions} />}
       <ListCard>
         {visibleItems.map((op) => (
           <OutboxRow key={op.id} op={op}>
-            {actions && <FailedOpButtons ops={[op]} actions={actions} />}
+            {actions && <FailedOpButtons op={op} actions={actions} />}
           </OutboxRow>
         ))}
         {hasNextPage && <TextButton label={t('history.showMore')} onPress={showNextPage} />}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/components/overlays/ConfirmProvider';
 import { useAccount, useAccountState } from '@/hooks/useAccount';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 import type { OutboxOp } from '@/sync/outboxOp';
 
 export type FailedOpActions = ReturnType<typeof useFailedOpActions>;
@@ -16,11 +17,11 @@ export function useFailedOpActions() {
     return tripId === null || tripSummaries[tripId]?.access === 'active';
   }
 
-  async function retryOps(ops: readonly OutboxOp[]) {
+  const retryAction = useAsyncAction(async (ops: readonly OutboxOp[]) => {
     for (const op of ops.filter(canRetryOp)) await actions.retryOp(op.id);
-  }
+  });
 
-  async function discardOps(ops: readonly OutboxOp[]) {
+  const discardAction = useAsyncAction(async (ops: readonly OutboxOp[]) => {
     const hasNewTrip = ops.some((op) => op.entity === 'newTrip');
     const isConfirmed = await confirm({
       title: t('sync.outbox.discardTitle', { count: ops.length }),
@@ -30,7 +31,12 @@ export function useFailedOpActions() {
     });
     if (!isConfirmed) return;
     for (const op of ops) await actions.discardOp(op.id);
-  }
+  });
 
-  return { canRetryOp, retryOps, discardOps };
+  return {
+    canRetryOp,
+    retryOps: retryAction.run,
+    isRetrying: retryAction.isPending,
+    discardOps: discardAction.run,
+  };
 }

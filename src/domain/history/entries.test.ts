@@ -8,7 +8,9 @@ const original = buildRevision(buildExpense());
 describe('listRecordHistory', () => {
   it('lists the revisions of one record, newest first', () => {
     const edit = buildEdit(original, { title: 'Thali' });
-    const revisions = buildRevisionLists({ expenses: [original, buildRevision(buildExpense()), edit] });
+    const revisions = buildRevisionLists({
+      expenses: [original, buildRevision(buildExpense()), edit],
+    });
 
     const entries = listRecordHistory(revisions, 'expenses', original.id);
 
@@ -21,7 +23,11 @@ describe('listRecordHistory', () => {
 });
 
 describe('buildEntries', () => {
-  const [earlierEdit, laterEdit] = buildConcurrentEdits(original, { notes: 'Tip' }, { title: 'Thali' });
+  const [earlierEdit, laterEdit] = buildConcurrentEdits(
+    original,
+    { notes: 'Tip' },
+    { title: 'Thali' },
+  );
 
   it('takes the base from baseRevisionId, not from the order of the revisions', () => {
     const [entry] = buildEntries('expenses', [original, earlierEdit, laterEdit]);

@@ -1,5 +1,10 @@
 import { buildRevisionLists } from '@test/factories/history';
-import { buildActivity, buildExpense, buildRevision, buildSettlement } from '@test/factories/records';
+import {
+  buildActivity,
+  buildExpense,
+  buildRevision,
+  buildSettlement,
+} from '@test/factories/records';
 
 import { parseLocalDate } from '../dates';
 import { listRecentChanges } from './recentChanges';

@@ -75,7 +75,10 @@ describe('after a conflict', () => {
 
 it('reports a day title that two members created concurrently', () => {
   const userDay = buildRevision({ id: '2027-03-14', title: 'Kaza' });
-  const otherDay = buildRevision({ id: '2027-03-14', title: 'Key' }, { authorId: 'user-b', updatedAt: 2 });
+  const otherDay = buildRevision(
+    { id: '2027-03-14', title: 'Key' },
+    { authorId: 'user-b', updatedAt: 2 },
+  );
 
   const edits = listReplacedEdits(buildRevisionLists({ days: [userDay, otherDay] }), 'user-a');
 

@@ -19,7 +19,11 @@ function listRestorableRevisions(entries: HistoryEntry[], access: TripAccess = '
 it.each([
   ['an earlier version', [original, edit], [original]],
   ['a deleted record', [original, tombstone], [tombstone, original]],
-  ['nothing once a deletion is undone', [original, tombstone, buildEdit(tombstone, { deleted: false })], []],
+  [
+    'nothing once a deletion is undone',
+    [original, tombstone, buildEdit(tombstone, { deleted: false })],
+    [],
+  ],
 ])('offers %s', (_title, revisions, expected) => {
   expect(listRestorableRevisions(buildEntries('expenses', revisions))).toEqual(expected);
 });
@@ -29,9 +33,20 @@ it.each(['left', 'removed', 'deleted'] as const)('offers nothing when access is 
 });
 
 it.each([
-  ['an expense in a former currency of the trip', buildEntries('expenses', [{ ...tombstone, currency: 'NPR' }])],
-  ['an activity outside the trip dates', buildEntries('activities', [buildRevision(buildActivity({ dayId: '2027-03-19' }), { deleted: true })])],
-  ['a day outside the trip dates', buildEntries('days', [buildRevision({ id: '2027-03-19', title: 'Manali' }, { deleted: true })])],
+  [
+    'an expense in a former currency of the trip',
+    buildEntries('expenses', [{ ...tombstone, currency: 'NPR' }]),
+  ],
+  [
+    'a day outside the trip dates',
+    buildEntries('days', [buildRevision({ id: '2027-03-19', title: 'Manali' }, { deleted: true })]),
+  ],
 ])('does not offer %s', (_title, entries) => {
   expect(listRestorableRevisions(entries)).toEqual([]);
+});
+
+it('offers an activity outside the trip dates', () => {
+  const activity = buildRevision(buildActivity({ dayId: '2027-03-19' }), { deleted: true });
+
+  expect(listRestorableRevisions(buildEntries('activities', [activity]))).toEqual([activity]);
 });

@@ -9,7 +9,8 @@ function isValidInTrip({ collection, revision }: HistoryEntry, trip: Trip): bool
     case 'days':
       return isDateInRange(revision.id, trip);
     case 'activities':
-      return isDateInRange(revision.dayId, trip);
+      // The itinerary also lists activities that are outside the trip's dates.
+      return true;
     default:
       return revision.currency === trip.currency;
   }

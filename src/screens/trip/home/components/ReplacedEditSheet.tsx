@@ -19,7 +19,12 @@ interface ReplacedEditSheetProps extends SheetControls {
 }
 
 /** Compares the user's replaced version with the current one, and lets them choose either. */
-export function ReplacedEditSheet({ context, edit, onKeepCurrent, ...controls }: ReplacedEditSheetProps) {
+export function ReplacedEditSheet({
+  context,
+  edit,
+  onKeepCurrent,
+  ...controls
+}: ReplacedEditSheetProps) {
   const { t, names } = context;
   const restoreAction = useRestoreAction(context);
 

@@ -37,7 +37,8 @@ export const ChangeRow = memo(function ChangeRow({
   const { headline, details } = describeEntry(context, entry);
   const visibleDetails = details.slice(0, DETAIL_PREVIEW_COUNT);
   const hiddenCount = details.length - visibleDetails.length;
-  if (hiddenCount > 0) visibleDetails.push(context.t('history.moreChanges', { count: hiddenCount }));
+  if (hiddenCount > 0)
+    visibleDetails.push(context.t('history.moreChanges', { count: hiddenCount }));
 
   return (
     <CardSlice isFirst={isFirst} isLast={isLast}>
@@ -49,7 +50,12 @@ export const ChangeRow = memo(function ChangeRow({
             <Typography variant="detail">{headline}</Typography>
             <EntryDetails details={visibleDetails} isReplaced={entry.replacedBy !== undefined} />
             <View className="flex-row items-center gap-1.5">
-              <Typography variant="caption" weight="regular" color="foregroundMuted" className="shrink">
+              <Typography
+                variant="caption"
+                weight="regular"
+                color="foregroundMuted"
+                className="shrink"
+              >
                 {`${record.kind} · ${getLocalTime(updatedAt)}`}
               </Typography>
               {isUnsynced && <UnsyncedMarker />}

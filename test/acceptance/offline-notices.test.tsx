@@ -1,0 +1,81 @@
+import { screen } from '@testing-library/react-native';
+
+import { SCHEMA_VERSION } from '@/domain/schemas/revisions';
+
+import { openTrip } from './support/actions';
+import { applyEvent, launchSignedIn, seedTrip } from './support/app';
+
+async function openTripAsMember() {
+  const group = seedTrip();
+  await launchSignedIn(group.server, group.rohan);
+  await openTrip('Expenses');
+  return group;
+}
+
+describe('Read-only notice', () => {
+  it('is absent for an active member', async () => {
+    await openTripAsMember();
+
+    expect(screen.queryByText(/read-only/)).toBeNull();
+  });
+
+  it('appears after leaving', async () => {
+    const { server, trip, rohan } = await openTripAsMember();
+
+    await applyEvent(() => server.callFunction(rohan.id, 'leaveTrip', { tripId: trip.id }));
+
+    expect(screen.getByText('You left this trip. This copy is read-only.')).toBeOnTheScreen();
+  });
+
+  it('appears after removal', async () => {
+    const { server, trip, asha, rohan } = await openTripAsMember();
+
+    await applyEvent(() =>
+      server.callFunction(asha.id, 'removeMember', { tripId: trip.id, userId: rohan.id }),
+    );
+
+    expect(screen.getByText(/^You were removed from this trip/)).toBeOnTheScreen();
+  });
+
+  it('appears after the trip is deleted', async () => {
+    const { server, trip } = await openTripAsMember();
+
+    await applyEvent(() => server.updateTrip(trip.id, { status: 'deleted' }));
+
+    expect(screen.getByText('This trip was deleted. This copy is read-only.')).toBeOnTheScreen();
+  });
+});
+
+describe('Download notice', () => {
+  async function openUndownloadedTrip() {
+    const { server, asha } = seedTrip();
+    const services = await launchSignedIn(server, asha);
+    services.backend.listenToRevisions = () => () => undefined;
+    await applyEvent(() => server.addTrip([asha], { name: 'Goa' }));
+    await openTrip('Expenses', 'Goa');
+    return services;
+  }
+
+  it('is absent while the download is in progress', async () => {
+    await openUndownloadedTrip();
+
+    expect(screen.queryByText(/^This trip isn’t downloaded yet/)).toBeNull();
+  });
+
+  it('appears when the network is lost before the download completes', async () => {
+    const services = await openUndownloadedTrip();
+
+    await applyEvent(() => services.network.setOnline(false));
+
+    expect(screen.getByText(/^This trip isn’t downloaded yet/)).toBeOnTheScreen();
+  });
+
+  it('asks for an app update when a revision has a newer schemaVersion', async () => {
+    const { server, trip } = await openTripAsMember();
+    const document = { revisionId: 'newer-revision', schemaVersion: SCHEMA_VERSION + 1 };
+
+    await applyEvent(() => server.addDocuments(trip.id, 'expenses', [document]));
+
+    expect(screen.getByText('Update Kafila to see everything in this trip.')).toBeOnTheScreen();
+  });
+});
