@@ -10,7 +10,7 @@ export interface Connectors {
 }
 
 type RowContent =
-  | { type: 'dayHeader' | 'emptyDay' | 'anytimeLabel' }
+  | { type: 'dayHeader' | 'emptyDay' | 'anytimeLabel' | 'planFooter' }
   | { type: 'currentTime'; time: string }
   | { type: 'activity'; occurrence: Occurrence };
 
@@ -59,5 +59,8 @@ export function buildTimelineRows(
   today: string,
   currentTime: string,
 ): TimelineRow[] {
-  return days.flatMap((day) => buildDayRows(day, day.date === today ? currentTime : null));
+  return [
+    ...days.flatMap((day) => buildDayRows(day, day.date === today ? currentTime : null)),
+    ...days.slice(-1).map((lastDay) => buildRow(lastDay, { type: 'planFooter' })),
+  ];
 }

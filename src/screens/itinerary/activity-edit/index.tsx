@@ -1,8 +1,9 @@
-import { Controller } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 
 import { Banner } from '@/components/common/Banner';
+import { CATEGORY_GLYPHS } from '@/components/common/CategoryIcon';
 import { IconButton } from '@/components/common/IconButton';
 import { CategoryPicker } from '@/components/forms/CategoryPicker';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -23,6 +24,7 @@ export function ActivityEditScreen({ route }: ScreenProps<'ActivityEdit'>) {
   const tripData = useTrip(route.params.tripId);
   const editor = useActivityEditor(tripData, route.params);
   const { control, setFocus } = editor.form;
+  const { field: category } = useController({ control, name: 'category' });
   const canDelete = editor.isDeletable && tripData.access === 'active';
 
   return (
@@ -55,16 +57,13 @@ export function ActivityEditScreen({ route }: ScreenProps<'ActivityEdit'>) {
         name="title"
         label={t('itinerary.form.titleLabel')}
         placeholder={t('itinerary.form.titlePlaceholder')}
+        icon={CATEGORY_GLYPHS[category.value]}
         autoFocus={editor.isNew}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('place')}
       />
-      <Controller
-        control={control}
-        name="category"
-        render={({ field }) => <CategoryPicker value={field.value} onChange={field.onChange} />}
-      />
+      <CategoryPicker value={category.value} onChange={category.onChange} />
       <DayField control={control} tripData={tripData} />
       <TimeFields control={control} />
       <EndDayFields control={control} tripEndDate={tripData.trip.endDate} />

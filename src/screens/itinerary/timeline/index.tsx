@@ -11,7 +11,6 @@ import { useSheet } from '@/hooks/useSheet';
 
 import { DayMenuSheet } from './components/DayMenuSheet';
 import { DayStrip } from './components/DayStrip';
-import { PlanFooter } from './components/PlanFooter';
 import { TimelineItem } from './components/TimelineItem';
 import { usePlanSharing } from './hooks/usePlanSharing';
 import { useTimeline } from './hooks/useTimeline';
@@ -20,7 +19,7 @@ import { useVisibleDay } from './hooks/useVisibleDay';
 export function ItinerarySegment({ tripData }: { tripData: TripData }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { trip, access, records } = tripData;
+  const { trip, access } = tripData;
   const isEditable = access === 'active';
   const timeline = useTimeline(tripData);
   const { days, rows, today } = timeline;
@@ -44,16 +43,11 @@ export function ItinerarySegment({ tripData }: { tripData: TripData }) {
               row={row}
               timeline={timeline}
               tripData={tripData}
+              listHeight={listHeight}
               onOpenDayMenu={dayMenu.open}
+              onSharePlan={sharePlan}
             />
           )}
-          ListFooterComponent={
-            <PlanFooter
-              listHeight={listHeight}
-              hasActivities={records.activities.length > 0}
-              onShare={sharePlan}
-            />
-          }
         />
       </View>
       {isEditable && (

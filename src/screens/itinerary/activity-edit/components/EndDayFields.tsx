@@ -1,6 +1,6 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
+import { Switch, View } from 'react-native';
 import MoonIcon from 'react-native-heroicons/outline/MoonIcon';
 
 import { Card } from '@/components/common/Card';
@@ -28,6 +28,7 @@ export function EndDayFields({ control, tripEndDate }: EndDayFieldsProps) {
   const dayId = useWatch({ control, name: 'dayId' });
   const { field } = useController({ control, name: 'endDayOffset', rules: { deps: 'endTime' } });
   const endDayOffset = field.value;
+  const endsLater = endDayOffset > 0;
   const choices = listEndDayOffsets({ dayId, endDayOffset }, tripEndDate).map((dayOffset) => ({
     value: dayOffset,
     label: formatLongDate(shiftDate(dayId, dayOffset)),
@@ -40,19 +41,21 @@ export function EndDayFields({ control, tripEndDate }: EndDayFieldsProps) {
         <ListRow
           title={t('itinerary.form.endsLater')}
           subtitle={t('itinerary.form.endsLaterHint')}
+          role="switch"
+          aria-checked={endsLater}
+          onPress={() => field.onChange(endsLater ? 0 : 1)}
           trailing={
-            <Switch
-              aria-label={t('itinerary.form.endsLater')}
-              value={endDayOffset > 0}
-              onValueChange={(endsLater) => field.onChange(endsLater ? 1 : 0)}
-              trackColor={{ false: colors.border, true: colors.accent }}
-              thumbColor={colors.white}
-              hitSlop={12}
-            />
+            <View aria-hidden className="pointer-events-none">
+              <Switch
+                value={endsLater}
+                trackColor={{ false: colors.border, true: colors.accent }}
+                thumbColor={colors.white}
+              />
+            </View>
           }
         />
       </Card>
-      {endDayOffset > 0 && (
+      {endsLater && (
         <PickerField
           label={t('itinerary.form.endDayLabel')}
           valueText={formatLongDate(shiftDate(dayId, endDayOffset))}

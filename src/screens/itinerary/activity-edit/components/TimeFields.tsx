@@ -2,7 +2,6 @@ import { addHours } from 'date-fns/addHours';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import ClockIcon from 'react-native-heroicons/outline/ClockIcon';
 import XMarkIcon from 'react-native-heroicons/outline/XMarkIcon';
 
 import { TextButton } from '@/components/common/TextButton';
@@ -71,7 +70,6 @@ function TimeField({ name, value, initialPickerValue, onChange }: TimeFieldProps
         label={label}
         valueText={value ?? t('itinerary.form.noTime')}
         isEmpty={value === null}
-        icon={ClockIcon}
         onPress={picker.open}
       />
       {value !== null && (

@@ -25,6 +25,7 @@ export interface ActivityCardProps {
   costText: string | undefined;
   isOverlapping: boolean;
   isUnsynced: boolean;
+  isDisabled: boolean;
   /** Without it the card is read-only and shows the notes in full. */
   onPress?: () => void;
 }
@@ -34,6 +35,7 @@ export function ActivityCard({
   costText,
   isOverlapping,
   isUnsynced,
+  isDisabled,
   onPress,
 }: ActivityCardProps) {
   const { t } = useTranslation();
@@ -72,7 +74,7 @@ export function ActivityCard({
   return (
     <View className="rounded-3xl border border-divider bg-surface">
       {onPress ? (
-        <PressableScale onPress={onPress} className={CONTENT_CLASSES}>
+        <PressableScale disabled={isDisabled} onPress={onPress} className={CONTENT_CLASSES}>
           {content}
         </PressableScale>
       ) : (
@@ -81,6 +83,7 @@ export function ActivityCard({
       {place !== null && (
         <PressableScale
           role="link"
+          disabled={isDisabled}
           aria-label={t('itinerary.activity.openMap', { place })}
           onPress={() => openMap(place)}
           className="absolute right-0 top-0 h-11 w-11 items-center pt-[11px]"

@@ -14,7 +14,7 @@ import { ActivityCard, type ActivityCardProps } from './ActivityCard';
 import { SwipeToDelete } from './SwipeToDelete';
 import { TimelineSlot } from './TimelineSlot';
 
-interface ActivityRowProps extends Connectors, Omit<ActivityCardProps, 'onPress'> {
+interface ActivityRowProps extends Connectors, Omit<ActivityCardProps, 'isDisabled' | 'onPress'> {
   tripId: string;
   isEditable: boolean;
 }
@@ -66,7 +66,13 @@ export const ActivityRow = memo(function ActivityRow({
         isEnabled={isEditable}
         onDelete={() => deleteAction.run(activity)}
       >
-        <ActivityCard {...cardProps} onPress={isEditable ? editActivity : undefined} />
+        {(isSwiping) => (
+          <ActivityCard
+            {...cardProps}
+            isDisabled={isSwiping}
+            onPress={isEditable ? editActivity : undefined}
+          />
+        )}
       </SwipeToDelete>
     </TimelineSlot>
   );

@@ -15,7 +15,10 @@ interface PlanFooterProps {
   onShare: () => void;
 }
 
-/** Ends the list, and is tall enough for the last day to scroll to the top. */
+/**
+ * Ends the list, and is tall enough for the last day to scroll to the top. It is a row because
+ * FlashList's `scrollToIndex` does not count the height of a `ListFooterComponent`.
+ */
 export function PlanFooter({ listHeight, hasActivities, onShare }: PlanFooterProps) {
   const { t } = useTranslation();
   const { floatingInset } = useBottomInsets();

@@ -1,4 +1,5 @@
-import { useEffect, useRef, type PropsWithChildren } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
@@ -16,16 +17,14 @@ interface SwipeToDeleteProps {
   recordId: string;
   isEnabled: boolean;
   onDelete: () => void;
+  /** `isSwiping` lets the content ignore the release that ends a swipe. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 /** Slides its children out to the left and then calls `onDelete`. */
-export function SwipeToDelete({
-  recordId,
-  isEnabled,
-  onDelete,
-  children,
-}: PropsWithChildren<SwipeToDeleteProps>) {
+export function SwipeToDelete({ recordId, isEnabled, onDelete, children }: SwipeToDeleteProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useRecyclingState(false, [recordId]);
 
   useEffect(() => {
     swipeableRef.current?.reset();
@@ -44,9 +43,11 @@ export function SwipeToDelete({
       rightThreshold={DELETE_THRESHOLD}
       overshootRight={false}
       renderRightActions={() => <DeleteBackground />}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={handleOpen}
     >
-      {children}
+      {children(isSwiping)}
     </ReanimatedSwipeable>
   );
 }

@@ -11,18 +11,28 @@ import { ActivityRow } from './ActivityRow';
 import { CurrentTimeMarker } from './CurrentTimeMarker';
 import { DayHeader } from './DayHeader';
 import { EmptyDay } from './EmptyDay';
+import { PlanFooter } from './PlanFooter';
 
 interface TimelineItemProps {
   row: TimelineRow;
   timeline: Timeline;
   tripData: TripData;
+  listHeight: number;
   onOpenDayMenu: (day: ItineraryDay) => void;
+  onSharePlan: () => void;
 }
 
 /** Selects the component of `row`, and passes it only stable props so that it can be memoised. */
-export function TimelineItem({ row, timeline, tripData, onOpenDayMenu }: TimelineItemProps) {
+export function TimelineItem({
+  row,
+  timeline,
+  tripData,
+  listHeight,
+  onOpenDayMenu,
+  onSharePlan,
+}: TimelineItemProps) {
   const { t } = useTranslation();
-  const { trip, access, unsyncedRecordIds } = tripData;
+  const { trip, access, records, unsyncedRecordIds } = tripData;
   const { day, hasLineAbove, hasLineBelow } = row;
   const connectors = { hasLineAbove, hasLineBelow };
   const isEditable = access === 'active';
@@ -46,6 +56,14 @@ export function TimelineItem({ row, timeline, tripData, onOpenDayMenu }: Timelin
       return <SectionLabel title={t('itinerary.anytime')} className="px-5 pb-2 pt-0.5" />;
     case 'currentTime':
       return <CurrentTimeMarker {...connectors} time={row.time} />;
+    case 'planFooter':
+      return (
+        <PlanFooter
+          listHeight={listHeight}
+          hasActivities={records.activities.length > 0}
+          onShare={onSharePlan}
+        />
+      );
     case 'activity': {
       const activityId = row.occurrence.activity.id;
       const costMinor = timeline.costsByActivityId.get(activityId);
