@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { getButton, getInput, getVisibleText, openTrip } from '@test/e2e/support/actions';
-import { createTrip, createUser, writeGuest, writeRevisions } from '@test/emulator';
+import { createTrip, createUser, writeDocuments, writeGuest, writeRevisions } from '@test/emulator';
 import { buildGuest } from '@test/factories/documents';
 import { buildExpense, buildRevision, buildSettlement } from '@test/factories/records';
 
@@ -118,4 +118,34 @@ test('a family with long names and large amounts', async ({ openPhone, appLocale
   await getButton(page, t('common.back')).click();
   await scrollToEnd(page);
   await captureScreen(page, 'balances-no-vpa');
+});
+
+test('settling the last debt', async ({ openPhone, appLocale, t }) => {
+  const asha = await createUser({ displayName: 'Asha', locale: appLocale });
+  const rohan = await createUser({ displayName: 'Rohan' });
+  const trip = await createTrip([asha, rohan, await createUser({ displayName: 'Mitali' })]);
+  const expense = buildRevision(buildExpense({ payerId: rohan.id, participantIds: [asha.id] }));
+  await writeRevisions(trip.id, { expenses: [expense] });
+  const page = await openPhone(asha);
+  await openTrip(page, t('trips.home.segments.balances'));
+  await getButton(page, t('balances.missingVpa.ask')).waitFor();
+  await captureScreen(page, 'balances-payee-without-vpa');
+
+  await getButton(page, /^Mitali/).click();
+  await captureScreen(page, 'balances-detail-empty');
+
+  await getButton(page, t('common.back')).click();
+  await getVisibleText(page, t('payments.subtitle')).click();
+  await captureScreen(page, 'balances-payments-empty');
+
+  await getButton(page, t('common.back')).click();
+  await getButton(page, t('balances.transfer.markSettled')).click();
+  await getButton(page, t('payments.form.submit')).click();
+  await getVisibleText(page, t('balances.settled.title')).waitFor();
+  await captureScreen(page, 'balances-just-settled');
+
+  const newerRevision = { ...expense, schemaVersion: 2 };
+  await writeDocuments([[`trips/${trip.id}/expenses/newer-revision`, newerRevision]]);
+  await getVisibleText(page, t('balances.unavailable.updateRequired.title')).waitFor();
+  await captureScreen(page, 'balances-update-required');
 });

@@ -30,7 +30,7 @@ export function CopyField({ field, value, displayText = value }: CopyFieldProps)
       </View>
       <TextButton
         icon={DocumentDuplicateIcon}
-        label={t('common.copy')}
+        label={t('payments.copy.action')}
         aria-label={t(`payments.copy.${field}.label`)}
         onPress={() => copyText(value, t(`payments.copy.${field}.done`))}
       />
