@@ -15,7 +15,7 @@ import type { TripData } from '@/domain/tripData';
 
 import { useParticipantDetails } from '../hooks/useParticipantDetails';
 
-/** In a narrower window, relative to the font scale, the badge shares the name's line. */
+/** In a narrower window, relative to the font scale, the badge follows the name. */
 const MIN_BADGE_COLUMN_WINDOW_WIDTH = 375;
 
 interface SharedProps {
@@ -41,7 +41,7 @@ function ParticipantRow({
     <View className="min-h-16 flex-row items-center py-2.5">
       <Avatar participant={participant} />
       <View className="ml-3 mr-1 flex-1">
-        <View className="flex-row items-center gap-1.5">
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
           <Typography weight="medium" numberOfLines={2} className="shrink">
             {title}
           </Typography>
