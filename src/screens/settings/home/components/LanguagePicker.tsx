@@ -45,6 +45,8 @@ export function LanguagePicker() {
             <Typography
               weight="medium"
               color={isSelected ? 'accent' : 'foreground'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
               className="flex-1"
             >
               {LANGUAGE_NAMES[locale]}
