@@ -14,7 +14,7 @@ import { useDateFormatter } from '@/hooks/useDateFormatter';
 
 import type { ExclusionPrompt } from '../hooks/usePlanChanges';
 
-const MAX_PREVIEW_COUNT = 4;
+const MAX_PREVIEW_COUNT = 3;
 
 /** Asks whether to move or delete the activities that the new dates leave outside the trip. */
 export function ExcludedActivitiesSheet({ prompt }: { prompt: ExclusionPrompt }) {
