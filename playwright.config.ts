@@ -31,7 +31,11 @@ export default defineConfig({
     timezoneId: 'Asia/Kolkata',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      // Keeps every request on this machine. The Firestore SDK probes a public host after an error.
+      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1'],
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },

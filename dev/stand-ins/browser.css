@@ -3,3 +3,9 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* A phone keeps the layout and scroll position of a covered screen; `display: none` would not. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

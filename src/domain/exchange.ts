@@ -46,6 +46,14 @@ export function convertAmountMinor(amountMinor: number, conversion: Conversion):
   return Number((2n * numerator + denominator) / (2n * denominator));
 }
 
+/** Returns the one of an expense's two currencies that its rate is expressed in. */
+export function getQuoteCurrency(
+  { currency, rateBaseCurrency }: { currency: Currency; rateBaseCurrency: Currency },
+  tripCurrency: Currency,
+): Currency {
+  return rateBaseCurrency === currency ? tripCurrency : currency;
+}
+
 export function formatRate(scaledRate: number): string {
   return String(scaledRate / RATE_SCALE);
 }

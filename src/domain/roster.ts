@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
-import type { Guest, Member } from './schemas/documents';
+import type { Guest, Member, Trip } from './schemas/documents';
 
 /** A member or a guest: anyone who can pay, owe or settle. */
 export interface Participant {
@@ -84,4 +84,11 @@ export function resolveParticipantId(roster: Roster, participantId: string): str
 
 export function getActiveParticipants(roster: Roster): Participant[] {
   return roster.participants.filter((participant) => participant.isActive);
+}
+
+/** Counts the active participants, or the trip's `memberIds` until its roster is downloaded. */
+export function countParticipants({ trip, roster }: { trip: Trip; roster: Roster }): number {
+  return roster.participants.length > 0
+    ? getActiveParticipants(roster).length
+    : trip.memberIds.length;
 }

@@ -1,4 +1,5 @@
 import { getReceiptsKey } from '@/storage/receiptKeys';
+import type { OutboxOp } from '@/sync/outboxOp';
 
 import { useAccount } from './useAccount';
 import { useServices } from './useServices';
@@ -22,6 +23,9 @@ export function useDataRemoval() {
   return {
     removeLocalTrip: (tripId: string) =>
       removeWithPhotos([tripId], () => actions.removeLocalTrip(tripId)),
+    /** Discarding the creation of a trip removes the trip. */
+    discardOp: (op: OutboxOp) =>
+      removeWithPhotos(op.entity === 'newTrip' ? [op.tripId] : [], () => actions.discardOp(op.id)),
     deleteAccount: () =>
       removeWithPhotos(Object.keys(store.getState().tripSummaries), deleteAccount),
   };

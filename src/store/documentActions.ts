@@ -2,6 +2,7 @@
 import isEmpty from 'lodash/isEmpty';
 
 import { ActionError } from '@/domain/actionError';
+import { isCurrencyLocked } from '@/domain/currencyLock';
 import { MAX_PARTICIPANT_COUNT } from '@/domain/limits';
 import { getActiveParticipants } from '@/domain/roster';
 import {
@@ -76,14 +77,19 @@ export async function createTrip(context: ActionContext, tripId: string, details
 
 export async function updateTrip(context: ActionContext, tripId: string, changes: TripChanges) {
   const { account, createId, getNow } = context;
-  const { trip, expenseCount } = getWritableTrip(account, tripId).summary;
+  const replica = getWritableTrip(account, tripId);
+  const { trip } = replica.summary;
   if (trip.ownerId !== account.userId) throw new ActionError({ reason: 'notOwner' });
   const fields = pickChangedFields(parseInput(tripChangesSchema, changes), trip);
   if (isEmpty(fields)) return;
 
   parseInput(tripDetailsSchema, { ...trip, ...fields });
-  const isCurrencyLocked = expenseCount > 0 || trip.memberIds.length > 1;
-  if (fields.currency && isCurrencyLocked) throw new ActionError({ reason: 'invalidRequest' });
+  if (fields.currency) {
+    if (isCurrencyLocked(await replica.loadData()))
+      throw new ActionError({ reason: 'invalidRequest' });
+    // The budget is an amount in the previous currency.
+    fields.budgetMinor = changes.budgetMinor ?? null;
+  }
 
   const payload = { ...fields, updatedAt: getNextUpdatedAt(getNow(), trip) };
   await account.outbox.addChanges([

@@ -1,13 +1,10 @@
-import sortBy from 'lodash/sortBy';
-
-import { getActiveParticipants } from '@/domain/roster';
+import { MAX_UPCOMING_ACTIVITY_COUNT, sortByStart } from '@/domain/itinerary/nextActivity';
+import { countParticipants } from '@/domain/roster';
 import type { Activity } from '@/domain/schemas/records';
 import type { ActivityPreview, TripSummary } from '@/domain/tripData';
 
 import { isRevisionOp, type OutboxOp } from './outboxOp';
 import type { TripHeader } from './tripHeader';
-
-const MAX_UPCOMING_ACTIVITY_COUNT = 12;
 
 /** The part of a `TripSummary` that is computed from revisions. */
 export interface LedgerTotals {
@@ -23,8 +20,7 @@ export function listUpcomingActivities(
   today: string,
 ): ActivityPreview[] {
   const upcomingActivities = activities.filter((activity) => activity.dayId >= today);
-  // sortBy orders a null startTime last.
-  return sortBy(upcomingActivities, ['dayId', 'startTime', 'id'])
+  return sortByStart(upcomingActivities)
     .slice(0, MAX_UPCOMING_ACTIVITY_COUNT)
     .map(({ id, title, dayId, startTime, category }) => ({
       id,
@@ -56,13 +52,12 @@ export function buildTripSummary(
   totals: LedgerTotals,
   userId: string,
 ): TripSummary {
-  const hasRoster = roster.participants.length > 0;
   const settlerId = roster.participantsById.get(userId)?.settlerId ?? userId;
   return {
     ...totals,
     trip,
     access,
-    participantCount: hasRoster ? getActiveParticipants(roster).length : trip.memberIds.length,
+    participantCount: countParticipants({ trip, roster }),
     netMinor: isDownloaded && !isUpdateRequired ? totals.netMinor : null,
     hasDelegate: settlerId !== userId,
   };

@@ -1,3 +1,4 @@
+import { MAX_UPCOMING_ACTIVITY_COUNT } from '@/domain/itinerary/nextActivity';
 import { fireEvent, screen } from '@testing-library/react-native';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
@@ -210,5 +211,17 @@ describe('Trip card', () => {
     await launchSignedIn(server, asha);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('shows the next activity after more than a summary of earlier ones', async () => {
+    const { server, trip, asha } = seedTrip();
+    const startTimes = [...Array<string>(MAX_UPCOMING_ACTIVITY_COUNT).fill('08:00'), '13:00'];
+    server.addRevisions(trip.id, {
+      activities: startTimes.map((startTime) => buildRevision(buildActivity({ startTime }))),
+    });
+
+    await launchSignedIn(server, asha);
+
+    expect(screen.getByText('13:00 · Key Monastery')).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,4 @@
-import { configure, resetToDefaults, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { buildGuest } from '@test/factories/documents';
@@ -133,10 +133,6 @@ describe('No UPI app', () => {
 });
 
 describe('Settlement confirm', () => {
-  // The sheet mock has no portal, so the prompt renders inside the aria-hidden Home screen.
-  beforeAll(() => configure({ defaultIncludeHiddenElements: true }));
-  afterAll(resetToDefaults);
-
   it('check 7: Yes confirms the settlement and brings the net of the payer to 0', async () => {
     const { readSettlements } = await returnFromUpiApp();
 

@@ -1,7 +1,8 @@
 /** Replaces @gorhom/bottom-sheet, whose own mock shows a sheet's content while it is closed. */
+import { Portal } from '@gorhom/portal';
 import { useImperativeHandle, useState, type PropsWithChildren, type Ref } from 'react';
 
-export { Fragment as BottomSheetModalProvider } from 'react';
+export { PortalProvider as BottomSheetModalProvider } from '@gorhom/portal';
 export { ScrollView as BottomSheetScrollView } from 'react-native';
 
 type ModalProps = PropsWithChildren<{ ref: Ref<{ present: () => void; dismiss: () => void }> }>;
@@ -12,5 +13,5 @@ export function BottomSheetModal({ ref, children }: ModalProps) {
     present: () => setIsPresented(true),
     dismiss: () => setIsPresented(false),
   }));
-  return isPresented && children;
+  return isPresented && <Portal>{children}</Portal>;
 }

@@ -65,6 +65,15 @@ describe('a trip created offline', () => {
     expect(server.readRevisions(tripId, 'expenses')).toMatchObject([{ currency: 'NPR' }]);
   });
 
+  it('loses its budget when the currency changes', async () => {
+    const { phone } = await createTripOffline();
+    await phone.actions.updateTrip(tripId, { budgetMinor: 500_000 });
+
+    await phone.actions.updateTrip(tripId, { currency: 'JPY' });
+
+    expect(phone.getSummary(tripId)?.trip.budgetMinor).toBeNull();
+  });
+
   it('locks its currency once it has an expense', async () => {
     const { phone } = await createTripOffline();
     await phone.saveExpenses(tripId, buildExpense());

@@ -39,7 +39,8 @@ export function CardSlice({ isFirst, isLast, className, children, ...viewProps }
       className={twMerge(
         'border-x border-divider bg-surface px-4',
         isFirst && 'rounded-t-3xl border-t',
-        isLast && 'rounded-b-3xl border-b',
+        // FlashList ignores a 1-point height change, so padding matches the last row's border.
+        isLast ? 'rounded-b-3xl border-b' : 'pb-px',
         className,
       )}
       {...viewProps}

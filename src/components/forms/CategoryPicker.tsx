@@ -1,9 +1,13 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import { CATEGORY_GLYPHS } from '@/components/common/CategoryIcon';
 import { Chip } from '@/components/common/Chip';
 import { CATEGORIES, type Category } from '@/domain/schemas/fields';
+
+/** How much of the row stays visible before the selected chip. */
+const LEADING_WIDTH = 120;
 
 interface CategoryPickerProps {
   value: Category;
@@ -13,8 +17,19 @@ interface CategoryPickerProps {
 /** A row of chips that scrolls through the form's gutter to the screen's edges. */
 export function CategoryPicker({ value, onChange }: CategoryPickerProps) {
   const { t } = useTranslation();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function revealSelection(category: Category, { nativeEvent }: LayoutChangeEvent) {
+    if (category !== value) return;
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(nativeEvent.layout.x - LEADING_WIDTH, 0),
+      animated: false,
+    });
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       aria-label={t('common.category')}
@@ -24,14 +39,15 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps) {
       contentContainerClassName="gap-2 px-4"
     >
       {CATEGORIES.map((category) => (
-        <Chip
-          key={category}
-          kind="choice"
-          icon={CATEGORY_GLYPHS[category]}
-          label={t(`common.categories.${category}`)}
-          isSelected={category === value}
-          onPress={() => onChange(category)}
-        />
+        <View key={category} onLayout={(event) => revealSelection(category, event)}>
+          <Chip
+            kind="choice"
+            icon={CATEGORY_GLYPHS[category]}
+            label={t(`common.categories.${category}`)}
+            isSelected={category === value}
+            onPress={() => onChange(category)}
+          />
+        </View>
       ))}
     </ScrollView>
   );

@@ -1,3 +1,4 @@
+import { BASIS_POINTS_PER_PERCENT } from '@/domain/expense-form/money';
 import { getEntryAction, type HistoryEntry } from '@/domain/history/entries';
 import {
   listChangesSince,
@@ -8,8 +9,6 @@ import type { FieldValue } from '@/domain/history/fields';
 import { formatAmountMinor } from '@/domain/money';
 
 import type { HistoryContext } from './useHistoryContext';
-
-const BASIS_POINTS_PER_PERCENT = 100;
 
 export type ChangeText = Record<'label' | 'before' | 'after', string>;
 

@@ -9,6 +9,7 @@ import { useEffect, useEffectEvent, useRef, useState, type PropsWithChildren } f
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 
 import { Typography } from '@/components/common/Typography';
 import { useBottomInsets } from '@/hooks/useBottomInsets';
@@ -53,6 +54,7 @@ function SheetModal({ isOpen, onClose, title, message, children }: SheetProps) {
     const modal = modalRef.current;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     Keyboard.dismiss();
+    Toast.hide();
     modal?.present();
     isPresentedRef.current = true;
     return () => {
@@ -87,6 +89,8 @@ function SheetModal({ isOpen, onClose, title, message, children }: SheetProps) {
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
+          // Takes every touch while the sheet slides out, so a second tap cannot act again.
+          onStartShouldSetResponderCapture={() => !isPresentedRef.current}
           className="gap-3 px-5 pt-2"
           style={{ paddingBottom: edgeInset }}
         >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components/overlays/ConfirmProvider';
 import { useAccount, useAccountState } from '@/hooks/useAccount';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useDataRemoval } from '@/hooks/useDataRemoval';
 import type { OutboxOp } from '@/sync/outboxOp';
 
 export type FailedOpActions = ReturnType<typeof useFailedOpActions>;
@@ -11,6 +12,7 @@ export function useFailedOpActions() {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { actions } = useAccount();
+  const { discardOp } = useDataRemoval();
   const tripSummaries = useAccountState((state) => state.tripSummaries);
 
   function canRetryOp({ tripId }: OutboxOp): boolean {
@@ -30,7 +32,7 @@ export function useFailedOpActions() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    for (const op of ops) await actions.discardOp(op.id);
+    for (const op of ops) await discardOp(op);
   });
 
   return {

@@ -21,7 +21,10 @@ interface TripFieldsProps {
   isCurrencyLocked?: boolean;
 }
 
-export function TripFields({ form: { control }, isCurrencyLocked = false }: TripFieldsProps) {
+export function TripFields({
+  form: { control, getValues },
+  isCurrencyLocked = false,
+}: TripFieldsProps) {
   const { t } = useTranslation();
   const { formatDateRange } = useDateFormatter();
   const currencySheet = useSheet();
@@ -44,7 +47,7 @@ export function TripFields({ form: { control }, isCurrencyLocked = false }: Trip
         name="name"
         label={t('trips.form.nameLabel')}
         placeholder={t('trips.form.namePlaceholder')}
-        autoFocus
+        autoFocus={getValues('name') === ''}
         returnKeyType="done"
       />
       <View className="gap-2">

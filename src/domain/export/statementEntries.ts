@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { getExpenseSign } from '../balances';
 import { getLocalDate } from '../dates';
+import { getQuoteCurrency } from '../exchange';
 import { BASIS_POINTS_PER_PERCENT } from '../expense-form/money';
 import { formatPlainAmount } from '../money';
 import type { Roster } from '../roster';
@@ -33,7 +34,7 @@ const LIST_SEPARATOR = '; ';
 function formatExchangeRate({ currency, originalAmount }: Expense): string | null {
   if (!originalAmount?.exchangeRate) return null;
   const { rateBaseCurrency, exchangeRate } = originalAmount;
-  const quoteCurrency = rateBaseCurrency === currency ? originalAmount.currency : currency;
+  const quoteCurrency = getQuoteCurrency(originalAmount, currency);
   return `1 ${rateBaseCurrency} = ${exchangeRate} ${quoteCurrency}`;
 }
 

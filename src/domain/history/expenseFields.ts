@@ -1,4 +1,5 @@
 import { getPayments } from '../balances';
+import { getQuoteCurrency } from '../exchange';
 import { resolveParticipantId, type Roster } from '../roster';
 import type { Expense } from '../schemas/records';
 import type { Share } from '../splits';
@@ -9,7 +10,7 @@ function listCurrencyFields({ originalAmount, currency: tripCurrency }: Expense)
   const { amountMinor, currency, exchangeRate: rate, rateBaseCurrency } = originalAmount;
   const currencies = {
     baseCurrency: rateBaseCurrency,
-    quoteCurrency: rateBaseCurrency === tripCurrency ? currency : tripCurrency,
+    quoteCurrency: getQuoteCurrency(originalAmount, tripCurrency),
   };
   return [
     { name: 'originalAmount', value: buildAmountValue(amountMinor, currency) },

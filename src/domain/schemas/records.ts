@@ -2,6 +2,7 @@
 import sumBy from 'lodash/sumBy';
 import { z } from 'zod';
 
+import { checkActivityTimes } from '../itinerary/activityTimes';
 import {
   MAX_AMOUNT_MINOR,
   MAX_NOTES_LENGTH,
@@ -46,8 +47,7 @@ export const activitySchema = z
     createdBy: idSchema,
   })
   .refine(
-    ({ startTime, endTime, endDayOffset }) =>
-      endTime === null || (startTime !== null && (endDayOffset > 0 || endTime > startTime)),
+    (activity): boolean => checkActivityTimes(activity) === null,
     'endTime requires an earlier startTime',
   );
 

@@ -5,7 +5,7 @@ import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { CategoryPicker } from '@/components/forms/CategoryPicker';
 import { FormTextField } from '@/components/forms/FormTextField';
-import { SubmitButton } from '@/components/forms/SubmitButton';
+import { TripSubmitButton } from '@/components/forms/TripSubmitButton';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { MenuSheet } from '@/components/overlays/MenuSheet';
 import { useTrip } from '@/hooks/useTrip';
@@ -42,7 +42,8 @@ export function ExpenseEditScreen({ route }: ScreenProps<'ExpenseEdit'>) {
       footer={
         <>
           <SplitProgress form={form} />
-          <SubmitButton
+          <TripSubmitButton
+            access={tripData.access}
             action={saveAction}
             isDisabled={!form.evaluation.isAllocated || draftPhotos.isCapturing}
           />

@@ -6,8 +6,9 @@ import { View } from 'react-native';
 import { AddButton } from '@/components/common/AddButton';
 import { EmptyState } from '@/components/common/EmptyState';
 import { formatAmountMinor } from '@/domain/money';
-import { buildExpenseListRows } from '@/domain/spending/listRows';
+import { buildExpenseListRows, type ExpenseListRow } from '@/domain/spending/listRows';
 import type { TripData } from '@/domain/tripData';
+import { useAnimatedListRef } from '@/hooks/useAnimatedListRef';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useBottomInsets } from '@/hooks/useBottomInsets';
 import { useToday } from '@/hooks/useNow';
@@ -18,7 +19,6 @@ import { ExpenseRow } from './components/ExpenseRow';
 import { FilterBar } from './components/FilterBar';
 import { NoExpenses } from './components/NoExpenses';
 import { TotalsCard } from './components/TotalsCard';
-import { useAnimatedListRef } from './hooks/useAnimatedListRef';
 import { useExpenseFilter } from './hooks/useExpenseFilter';
 
 export function ExpensesSegment({ tripData }: { tripData: TripData }) {
@@ -27,9 +27,11 @@ export function ExpensesSegment({ tripData }: { tripData: TripData }) {
   const navigation = useAppNavigation();
   const { floatingInset } = useBottomInsets();
   const { formatRelativeDate } = createDateFormatter(t, useToday());
-  const listRef = useAnimatedListRef(trip.id);
+  const listRef = useAnimatedListRef<ExpenseListRow>(trip.id, 'expenses');
   const filterState = useExpenseFilter(tripData);
   const rows = useMemo(() => buildExpenseListRows(filterState.matches), [filterState.matches]);
+  // The roster is empty until the trip's first download.
+  const canAddExpense = access === 'active' && roster.participants.length > 0;
   const hasExpenses = records.expenses.length > 0;
 
   function addExpense() {
@@ -90,7 +92,7 @@ export function ExpensesSegment({ tripData }: { tripData: TripData }) {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: floatingInset }}
       />
-      {access === 'active' && <AddButton label={t('expenses.add')} onPress={addExpense} />}
+      {canAddExpense && <AddButton label={t('expenses.add')} onPress={addExpense} />}
     </>
   );
 }

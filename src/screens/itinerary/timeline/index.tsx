@@ -23,7 +23,7 @@ export function ItinerarySegment({ tripData }: { tripData: TripData }) {
   const isEditable = access === 'active';
   const timeline = useTimeline(tripData);
   const { days, rows, today } = timeline;
-  const { visibleDate, scrollToDate, listProps } = useVisibleDay(rows, today);
+  const { visibleDate, scrollToDate, listProps } = useVisibleDay(trip.id, rows, today);
   const { shareDay, sharePlan } = usePlanSharing(trip, days);
   const dayMenu = useSheet<ItineraryDay>();
   const [listHeight, setListHeight] = useState(0);

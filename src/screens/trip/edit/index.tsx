@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TripSubmitButton } from '@/components/forms/TripSubmitButton';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { TripFields } from '@/components/trip-form/TripFields';
+import { isCurrencyLocked } from '@/domain/currencyLock';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -20,7 +21,7 @@ export function TripEditScreen({ route }: ScreenProps<'TripEdit'>) {
       title={t('itinerary.tripEdit.title')}
       footer={<TripSubmitButton access={tripData.access} action={editor.submitAction} />}
     >
-      <TripFields form={editor.form} isCurrencyLocked={editor.isCurrencyLocked} />
+      <TripFields form={editor.form} isCurrencyLocked={isCurrencyLocked(tripData)} />
       <ShiftPlanSheet prompt={editor.shiftPrompt} />
       <ExcludedActivitiesSheet prompt={editor.exclusionPrompt} />
     </FormScreen>

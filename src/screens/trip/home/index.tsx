@@ -5,7 +5,7 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SkeletonList } from '@/components/common/SkeletonList';
 import { HeroScreen } from '@/components/layout/HeroScreen';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { useAccountState } from '@/hooks/useAccount';
+import { useIsDownloading } from '@/hooks/useIsDownloading';
 import { useTrip } from '@/hooks/useTrip';
 import { TRIP_SEGMENTS, type ScreenProps } from '@/navigation/routes';
 import { BalancesSegment } from '@/screens/balances/overview';
@@ -26,8 +26,7 @@ export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>) {
   const { tripId, segment = 'itinerary' } = route.params;
   const { t } = useTranslation();
   const tripData = useTrip(tripId);
-  const isOnline = useAccountState((state) => state.isOnline);
-  const isDownloading = isOnline && tripData.access === 'active' && !tripData.isDownloaded;
+  const isDownloading = useIsDownloading(tripData);
   const Segment = SEGMENT_COMPONENTS[segment];
 
   return (

@@ -75,8 +75,7 @@ export function useUpiPayment(trip: Trip) {
   });
 
   const selectAppAction = useAsyncAction(async (app: UpiApp) => {
-    // The sheet's rows still receive taps while it slides out.
-    if (!appSheet.isOpen || !appSheet.value) return;
+    if (!appSheet.value) return;
     appSheet.close();
     await openApp(app, appSheet.value.upiTransfer);
   });

@@ -41,8 +41,6 @@ export function usePaymentAnswer({ tripData, settlement, isAwaited }: ReturnedPa
   }
 
   const answerAction = useAsyncAction(async (status: Settlement['status']) => {
-    // The sheet's buttons still receive taps while it slides out.
-    if (!isQuestionOpen) return;
     if (status !== settlement.status) await saveSettlement({ ...settlement, status });
     await clearAwaitedPayment();
 

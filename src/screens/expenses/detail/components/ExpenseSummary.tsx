@@ -10,6 +10,7 @@ import { CategoryIcon } from '@/components/common/CategoryIcon';
 import { StatTile } from '@/components/common/StatTile';
 import { Typography } from '@/components/common/Typography';
 import type { Currency } from '@/domain/currency';
+import { getQuoteCurrency } from '@/domain/exchange';
 import { formatAmountMinor } from '@/domain/money';
 import type { Expense } from '@/domain/schemas/records';
 import type { Revision } from '@/domain/schemas/revisions';
@@ -31,7 +32,7 @@ function describeConversion(
     amount,
     rate: exchangeRate,
     baseCurrency: rateBaseCurrency,
-    quoteCurrency: rateBaseCurrency === currency ? tripCurrency : currency,
+    quoteCurrency: getQuoteCurrency({ currency, rateBaseCurrency }, tripCurrency),
   });
 }
 

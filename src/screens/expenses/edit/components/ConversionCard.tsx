@@ -7,6 +7,7 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Typography } from '@/components/common/Typography';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { getCurrencySymbol } from '@/domain/currency';
+import { getQuoteCurrency } from '@/domain/exchange';
 import { formatAmountMinor } from '@/domain/money';
 
 import type { ExpenseForm } from '../hooks/useExpenseForm';
@@ -18,7 +19,7 @@ export function ConversionCard({ form }: { form: ExpenseForm }) {
   const { currency, conversionMode, rateBaseCurrency } = form.values.money;
   const { total } = form.evaluation;
   const tripCurrency = form.tripData.trip.currency;
-  const quoteCurrency = rateBaseCurrency === currency ? tripCurrency : currency;
+  const quoteCurrency = getQuoteCurrency(form.values.money, tripCurrency);
 
   return (
     <Card className="gap-3">

@@ -42,9 +42,8 @@ export const ExpenseRow = memo(function ExpenseRow({
   const names = useParticipantNames(roster);
   const position = summarizePosition(expense, getPosition(expense, roster, userId));
 
-  // FlashList ignores a 1-point height change, so padding stands in for the last row's border.
   return (
-    <CardSlice isFirst={isFirst} isLast={isLast} className={isLast ? 'mx-4' : 'mx-4 pb-px'}>
+    <CardSlice isFirst={isFirst} isLast={isLast} className="mx-4">
       <PressableScale
         onPress={() => navigation.navigate('ExpenseDetail', { tripId, expenseId: expense.id })}
         className="flex-row items-center gap-2.5 py-3"

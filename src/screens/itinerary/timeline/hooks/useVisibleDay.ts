@@ -1,7 +1,8 @@
-import type { FlashListRef, ViewToken } from '@shopify/flash-list';
-import { useCallback, useRef, useState } from 'react';
+import type { ViewToken } from '@shopify/flash-list';
+import { useCallback, useState } from 'react';
 
 import type { TimelineRow } from '@/domain/itinerary/timelineRows';
+import { useAnimatedListRef } from '@/hooks/useAnimatedListRef';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 40 };
 
@@ -14,8 +15,8 @@ function findHeaderIndex(rows: readonly TimelineRow[], date: string): number {
 }
 
 /** Tracks the day at the top of the list, starting on `today`. Spread `listProps` onto the list. */
-export function useVisibleDay(rows: readonly TimelineRow[], today: string) {
-  const listRef = useRef<FlashListRef<TimelineRow>>(null);
+export function useVisibleDay(tripId: string, rows: readonly TimelineRow[], today: string) {
+  const listRef = useAnimatedListRef<TimelineRow>(tripId, 'activities');
   const [initialScrollIndex] = useState(() => findHeaderIndex(rows, today));
   const [topRowIndex, setTopRowIndex] = useState(initialScrollIndex);
 

@@ -8,7 +8,7 @@ import { useFormExit } from '@/hooks/useFormExit';
 
 import { usePlanChanges } from './usePlanChanges';
 
-export function useTripEditor({ trip, records }: TripData) {
+export function useTripEditor({ trip }: TripData) {
   const { actions } = useAccount();
   const [initialTrip] = useState(trip);
   const form = useTripForm(initialTrip);
@@ -27,8 +27,6 @@ export function useTripEditor({ trip, records }: TripData) {
     form.handleSubmit((details) => saveAndExit(() => saveTrip(details))),
     'inline',
   );
-  const isCurrencyLocked =
-    records.expenses.length > 0 || records.settlements.length > 0 || trip.memberIds.length > 1;
 
-  return { form, isCurrencyLocked, submitAction, shiftPrompt, exclusionPrompt };
+  return { form, submitAction, shiftPrompt, exclusionPrompt };
 }

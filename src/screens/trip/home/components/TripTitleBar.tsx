@@ -7,7 +7,7 @@ import UsersIcon from 'react-native-heroicons/outline/UsersIcon';
 
 import { IconButton } from '@/components/common/IconButton';
 import { Typography } from '@/components/common/Typography';
-import { getActiveParticipants } from '@/domain/roster';
+import { countParticipants } from '@/domain/roster';
 import type { TripData } from '@/domain/tripData';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useSheet } from '@/hooks/useSheet';
@@ -19,8 +19,8 @@ export function TripTitleBar({ tripData }: { tripData: TripData }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const menuSheet = useSheet();
-  const { trip, roster, access } = tripData;
-  const subtitle = useTripSubtitle(trip, getActiveParticipants(roster).length);
+  const { trip, access } = tripData;
+  const subtitle = useTripSubtitle(trip, countParticipants(tripData));
 
   return (
     <View className="-mx-3 flex-row items-center">

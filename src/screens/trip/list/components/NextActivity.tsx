@@ -6,17 +6,18 @@ import { CategoryIcon } from '@/components/common/CategoryIcon';
 import { Icon } from '@/components/common/Icon';
 import { Typography } from '@/components/common/Typography';
 import { getLocalDate, getLocalTime } from '@/domain/dates';
-import { findNextActivity } from '@/domain/itinerary/nextActivity';
 import type { ActivityPreview, TripSummary } from '@/domain/tripData';
 import { useDateFormatter } from '@/hooks/useDateFormatter';
 import { useNow } from '@/hooks/useNow';
+
+import { useNextActivity } from '../hooks/useNextActivity';
 
 export function NextActivity({ summary }: { summary: TripSummary }) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useDateFormatter();
   const now = useNow();
   const today = getLocalDate(now);
-  const activity = findNextActivity(summary.upcomingActivities, today, getLocalTime(now));
+  const activity = useNextActivity(summary, today, getLocalTime(now));
   if (!activity) return null;
 
   function formatStart({ dayId, startTime }: ActivityPreview): string {

@@ -3,8 +3,8 @@ import { useCallback, useMemo } from 'react';
 import type { HistoryEntry } from '@/domain/history/entries';
 import { listRecentChanges } from '@/domain/history/recentChanges';
 import type { RevisionLists, TripData } from '@/domain/tripData';
-import { useAccountState } from '@/hooks/useAccount';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsDownloading } from '@/hooks/useIsDownloading';
 import { useSheet } from '@/hooks/useSheet';
 
 type Row =
@@ -23,10 +23,10 @@ function buildRows(revisions: RevisionLists): Row[] {
   ]);
 }
 
-export function useRecentChanges({ trip, access, isDownloaded, revisions }: TripData) {
+export function useRecentChanges(tripData: TripData) {
+  const { trip, revisions } = tripData;
   const tripId = trip.id;
-  const isOnline = useAccountState((state) => state.isOnline);
-  const isDownloading = isOnline && access === 'active' && !isDownloaded;
+  const isDownloading = useIsDownloading(tripData);
   const navigation = useAppNavigation();
   const rows = useMemo(() => buildRows(revisions), [revisions]);
   const historySheet = useSheet<HistoryEntry>();
