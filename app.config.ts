@@ -50,6 +50,7 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    ['./plugins/withAndroidAccentColor', { light: '#0369A1', dark: '#7DD3FC' }],
     './plugins/withUpiQueries',
     './plugins/withAsyncStorageSize',
     './plugins/withIosBackupExclusion',

@@ -1,8 +1,8 @@
 const kebabCase = require('lodash/kebabCase');
 
-const { COLORS } = require('./src/theme/tokens.ts');
+const { COLORS_BY_SCHEME } = require('./src/theme/tokens.ts');
 
-const colorNames = Object.keys(COLORS.light).map(kebabCase);
+const colorNames = Object.keys(COLORS_BY_SCHEME.light).map(kebabCase);
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {

@@ -4,6 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import { AppShell, PhoneDefaultsShell } from '@/components/app/AppShell';
 import { ConfirmProvider } from '@/components/overlays/ConfirmProvider';
+import { SheetUnderlay } from '@/components/overlays/SheetUnderlay';
 import { ToastHost } from '@/components/overlays/toast';
 import { AccountContext } from '@/hooks/useAccount';
 import { useLaunchedStores } from '@/hooks/useLaunchedStores';
@@ -69,7 +70,9 @@ function NavigationRoot() {
     >
       <BottomSheetModalProvider>
         <ConfirmProvider>
-          <RootNavigator />
+          <SheetUnderlay>
+            <RootNavigator />
+          </SheetUnderlay>
         </ConfirmProvider>
       </BottomSheetModalProvider>
     </NavigationContainer>

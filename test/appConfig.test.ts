@@ -3,9 +3,13 @@ import { execFileSync } from 'node:child_process';
 import type { ExpoConfig } from 'expo/config';
 import type { AndroidConfig, InfoPlist } from 'expo/config-plugins';
 
+import { COLORS_BY_SCHEME } from '@/theme/tokens';
+
 interface NativeProjects {
   android: {
     manifest: AndroidConfig.Manifest.AndroidManifest;
+    colors: object;
+    colorsNight: object;
     gradleProperties: AndroidConfig.Properties.PropertiesItem[];
   };
   ios: { infoPlist: InfoPlist; entitlements: Record<string, unknown> };
@@ -46,6 +50,13 @@ describe('Android', () => {
     ['WRITE_EXTERNAL_STORAGE', false],
   ])('blocks the %s permission: %s', (name, expected) => {
     expect(isPermissionBlocked(name)).toBe(expected);
+  });
+
+  it.each([
+    ['colors', 'light'],
+    ['colorsNight', 'dark'],
+  ] as const)('has the accent token in %s', (resource, scheme) => {
+    expect(JSON.stringify(android[resource])).toContain(COLORS_BY_SCHEME[scheme].accent);
   });
 
   it('raises the AsyncStorage limit', () => {

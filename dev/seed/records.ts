@@ -16,7 +16,7 @@ type ActivityRow = [
   startTime?: string,
   endTime?: string,
 ];
-type ExpenseRow = [
+type ExpenseEntry = [
   dayOffset: number,
   title: string,
   category: Category,
@@ -59,7 +59,7 @@ export function buildActivities(author: Profile, rows: ActivityRow[]): Revision<
 /** Splits each expense evenly, and links it to the one of `activities` that has its title. */
 export function buildExpenses(
   participants: { id: string }[],
-  rows: ExpenseRow[],
+  rows: ExpenseEntry[],
   activities: Revision<'activities'>[] = [],
 ): Revision<'expenses'>[] {
   return rows.map(([dayOffset, title, category, amountMajor, payer], rowIndex) => {

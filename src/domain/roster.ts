@@ -92,3 +92,7 @@ export function countParticipants({ trip, roster }: { trip: Trip; roster: Roster
     ? getActiveParticipants(roster).length
     : trip.memberIds.length;
 }
+
+export function getSettlerId(roster: Roster, participantId: string): string {
+  return roster.participantsById.get(participantId)?.settlerId ?? participantId;
+}

@@ -5,7 +5,7 @@ import {
   type LedgerSettlement,
   type Transfer,
 } from './balances';
-import { resolveParticipantId, type Roster } from './roster';
+import { getSettlerId, resolveParticipantId, type Roster } from './roster';
 
 export interface TripBalances {
   /** Each participant's own net, including the net of a merged guest. */
@@ -33,9 +33,6 @@ export function computeTripBalances(
   const netBalances = groupBalances(computeNetBalances(expenses, settlements), (id) =>
     resolveParticipantId(roster, id),
   );
-  const settlerBalances = groupBalances(
-    netBalances,
-    (id) => roster.participantsById.get(id)?.settlerId ?? id,
-  );
+  const settlerBalances = groupBalances(netBalances, (id) => getSettlerId(roster, id));
   return { netBalances, settlerBalances, transfers: suggestTransfers(settlerBalances) };
 }

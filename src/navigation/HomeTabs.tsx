@@ -5,14 +5,15 @@ import { SettingsScreen } from '@/screens/settings/home';
 import { TripListScreen } from '@/screens/trip/list';
 
 import { FloatingTabs } from './FloatingTabs';
+import { usePendingInvite, useResumedPhotoCapture } from './resumedFlows';
 import type { HomeTabParams } from './routes';
-import { useResumedFlows } from './useResumedFlows';
 
 const Tabs = createBottomTabNavigator<HomeTabParams>();
 
 /** The bottom of the signed-in stack. It is always mounted, so it also resumes interrupted flows. */
 export function HomeTabs() {
-  useResumedFlows();
+  useResumedPhotoCapture();
+  usePendingInvite();
 
   return (
     <>

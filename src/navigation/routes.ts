@@ -18,7 +18,7 @@ export type RootStackParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   TripCreate: undefined;
   InviteEntry: undefined;
-  Join: { inviteCode: string };
+  Join: { inviteCode: string; isRejoin?: boolean };
   ProfileEdit: undefined;
   Export: { tripId?: string };
   Privacy: undefined;

@@ -2,7 +2,6 @@ import type { ComponentType } from 'react';
 
 import type { FileExporter } from '@/device/fileExporter';
 import type { PhotoPicker } from '@/device/photoPicker';
-import type { ReceiptStore } from '@/device/receiptStore';
 import type { Links, TextSharing } from '@/device/types';
 import type { DataServices } from '@/store/dataServices';
 
@@ -24,6 +23,5 @@ export interface Services extends DataServices {
   textSharing: TextSharing;
   fileExporter: FileExporter;
   photoPicker: PhotoPicker;
-  receiptStore: ReceiptStore;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

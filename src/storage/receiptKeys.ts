@@ -1,7 +1,7 @@
 import type { ExpenseFormValues } from '@/domain/expense-form/values';
 import type { Receipt, ReceiptPhoto } from '@/domain/receipts';
 
-import { createLocalValueKey } from './localValueStorage';
+import { createLocalValueKey, type LocalValueStorage } from './localValueStorage';
 
 export type ReceiptsByExpenseId = Readonly<Record<string, Receipt[]>>;
 
@@ -12,7 +12,7 @@ export interface ExpenseDraft {
   photos: readonly ReceiptPhoto[];
 }
 
-/** Stored before a photo picker opens, because Android may kill the app behind it. */
+/** Stored before a photo picker opens, because Android may kill the app in the background. */
 export interface PhotoTarget {
   tripId: string;
   expenseId: string;
@@ -24,4 +24,12 @@ export const PHOTO_TARGET_KEY = createLocalValueKey<PhotoTarget>('photoTarget');
 
 export function getReceiptsKey(tripId: string) {
   return createLocalValueKey<ReceiptsByExpenseId>('receipts', tripId);
+}
+
+/** Lists the stored photos of a trip: its receipts, and those of its draft. */
+export function listPhotoIds(localValues: LocalValueStorage, tripId: string): string[] {
+  const receipts = Object.values(localValues.getValue(getReceiptsKey(tripId)) ?? {}).flat();
+  const target = localValues.getValue(PHOTO_TARGET_KEY);
+  const draftPhotos = target?.draft && target.tripId === tripId ? target.draft.photos : [];
+  return [...receipts, ...draftPhotos].map(({ id }) => id);
 }

@@ -40,7 +40,7 @@ export class RevisionPages<C extends CollectionName> {
     };
   }
 
-  /** Adds `revisions` to the first pages that have room. */
+  /** Adds `revisions` to the first pages that hold fewer than PAGE_SIZE. */
   async appendRevisions(revisions: readonly Revision<C>[]): Promise<void> {
     const remainingRevisions = [...revisions];
     const changedPages: [number, Revision<C>[]][] = [];

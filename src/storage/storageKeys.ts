@@ -9,8 +9,10 @@ export const PREFERENCES_KEY = 'preferences';
 export const SESSION_KEY = 'session';
 export const PENDING_INVITE_KEY = 'pendingInvite';
 
+export const USERS_PREFIX = `${ROOT_PREFIX}users/`;
+
 export function getUserPrefix(userId: string): string {
-  return `${ROOT_PREFIX}users/${userId}/`;
+  return `${USERS_PREFIX}${userId}/`;
 }
 
 // Keys under a user's prefix.

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import type { ReceiptStore } from '@/device/receiptStore';
 import { ActionError } from '@/domain/actionError';
 import type { LocalValueStorage } from '@/storage/localValueStorage';
 import type { AccountReplica } from '@/sync/accountReplica';
@@ -9,6 +10,7 @@ import type { TripReplica } from '@/sync/tripReplica';
 export interface ActionContext {
   account: AccountReplica;
   localValues: LocalValueStorage;
+  receiptStore: ReceiptStore;
   createId: () => string;
   getNow: () => number;
 }

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { ActionError } from '@/domain/actionError';
+import { listPhotoIds } from '@/storage/receiptKeys';
 import type { OutboxOp } from '@/sync/outboxOp';
 
 import type { ActionContext } from './actionContext';
@@ -31,7 +32,12 @@ function repeatChange(context: ActionContext, op: Exclude<OutboxOp, { entity: 'n
       return saveGuest(context, op.tripId, op.entityId, op.payload);
     default:
       return saveRecords(context, op.tripId, [
-        { collection: op.entity, record: op.payload, deleted: op.payload.deleted },
+        {
+          collection: op.entity,
+          record: op.payload,
+          deleted: op.payload.deleted,
+          baseRevisionId: op.payload.baseRevisionId ?? undefined,
+        },
       ]);
   }
 }
@@ -53,7 +59,11 @@ async function retryOp(context: ActionContext, opId: string): Promise<void> {
   }
 }
 
-async function removeTripData({ account, localValues }: ActionContext, tripId: string) {
+async function removeTripData(
+  { account, localValues, receiptStore }: ActionContext,
+  tripId: string,
+) {
+  listPhotoIds(localValues, tripId).forEach(receiptStore.remove);
   await localValues.removeTripValues(tripId);
   await account.removeTrip(tripId);
 }

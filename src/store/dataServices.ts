@@ -1,4 +1,5 @@
 import type { Backend } from '@/api/backend';
+import type { ReceiptStore } from '@/device/receiptStore';
 import type { AppLifecycle, NetworkMonitor } from '@/device/types';
 import type { KeyValueStore } from '@/storage/keyValueStore';
 
@@ -6,6 +7,7 @@ import type { KeyValueStore } from '@/storage/keyValueStore';
 export interface DataServices {
   backend: Backend;
   keyValueStore: KeyValueStore;
+  receiptStore: ReceiptStore;
   network: NetworkMonitor;
   lifecycle: AppLifecycle;
   /** Returns a random UUID. */

@@ -48,7 +48,7 @@ export async function loadAccount(
   storedAccount: StoredAccount,
   onSessionExpire: () => void,
 ): Promise<LoadedAccount> {
-  const { backend, createId, getNow } = services;
+  const { backend, receiptStore, createId, getNow } = services;
   const [replica, localValues] = await Promise.all([
     AccountReplica.load(storage, storedAccount, getNow),
     LocalValueStorage.load(storage),
@@ -60,7 +60,7 @@ export async function loadAccount(
   const store = createStore(() => buildAccountState(replica, engine));
 
   const actions: Account['actions'] = {
-    ...createLocalActions({ account: replica, localValues, createId, getNow }),
+    ...createLocalActions({ account: replica, localValues, receiptStore, createId, getNow }),
     ...createRemoteActions(backend, replica, engine),
     openTrip: (tripId) => engine.openTrip(tripId),
     readTrip: async (tripId) => replica.getTrip(tripId).loadData(),

@@ -10,6 +10,7 @@ import { mergeDocument } from '@/sync/documentMerge';
 import { ignoreActionError } from '@/sync/failures';
 
 import type { DataServices } from './dataServices';
+import { eraseDeletedAccounts, eraseUserData } from './eraseUserData';
 import { loadAccount } from './loadAccount';
 import type { Preferences } from './loadPreferences';
 import type { Account, SessionState } from './types';
@@ -111,6 +112,7 @@ export async function loadSession(
     const { token, profile } = await backend.callFunction('verifyCode', { contact, code, locale });
     await closeAccount?.();
     await backend.signIn(token);
+    await eraseDeletedAccounts(services, profile);
 
     const userStorage = createUserStorage(profile.id);
     const previous = await userStorage.readValue<StoredAccount>(ACCOUNT_KEY);
@@ -154,8 +156,7 @@ export async function loadSession(
     await deleteServerAccount(account);
     await closeAccount?.();
     try {
-      const userStorage = createUserStorage(account.userId);
-      await userStorage.removeValues(await userStorage.listKeys());
+      await eraseUserData(services, account.userId);
       await storage.removeValues([SESSION_KEY]);
     } finally {
       await endSession(null);

@@ -55,7 +55,7 @@ export interface LocalActions {
   /** Queues a failed op again as a new change. */
   retryOp: (opId: string) => Promise<void>;
   discardOp: (opId: string) => Promise<void>;
-  /** Removes the read-only copy of a trip, with its ops and local values, from this phone. */
+  /** Removes the read-only copy of a trip, with its ops, local values and photos, from this phone. */
   removeLocalTrip: (tripId: string) => Promise<void>;
 }
 
@@ -98,7 +98,7 @@ export interface SessionState {
   setPendingInviteCode: (inviteCode: string | null) => Promise<void>;
   /** Keeps the user's stored data and outbox for their next sign-in. */
   signOut: () => Promise<void>;
-  /** Deletes the account on the server, then every stored key of the user. */
+  /** Deletes the account on the server, then the user's stored keys and receipt photos. */
   deleteAccount: () => Promise<void>;
 }
 

@@ -35,7 +35,7 @@ export class AccountReplica {
   profile: Profile;
 
   private readonly tripsById = new Map<string, TripReplica>();
-  /** A snapshot in flight must not bring back a removed trip at or below this version. */
+  /** A snapshot in flight must not restore a removed trip at or below this version. */
   private readonly removedVersionsByTripId = new Map<string, number>();
   private readonly listeners = new Set<() => void>();
   private readonly mutex = new Mutex();

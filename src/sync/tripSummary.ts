@@ -1,5 +1,5 @@
 import { MAX_UPCOMING_ACTIVITY_COUNT, sortByStart } from '@/domain/itinerary/nextActivity';
-import { countParticipants } from '@/domain/roster';
+import { countParticipants, getSettlerId } from '@/domain/roster';
 import type { Activity } from '@/domain/schemas/records';
 import type { ActivityPreview, TripSummary } from '@/domain/tripData';
 
@@ -52,7 +52,7 @@ export function buildTripSummary(
   totals: LedgerTotals,
   userId: string,
 ): TripSummary {
-  const settlerId = roster.participantsById.get(userId)?.settlerId ?? userId;
+  const settlerId = getSettlerId(roster, userId);
   return {
     ...totals,
     trip,

@@ -9,9 +9,9 @@ import { useColorScheme, View } from 'react-native';
 
 import type { ThemePreference } from '@/domain/schemas/fields';
 
-import { COLORS, type Colors, type ColorScheme } from './tokens';
+import { COLORS_BY_SCHEME, type Colors, type ColorScheme } from './tokens';
 
-const CSS_VARIABLES = mapValues(COLORS, (colors) =>
+const CSS_VARIABLES = mapValues(COLORS_BY_SCHEME, (colors) =>
   vars(mapKeys(colors, (_, token) => `--${kebabCase(token)}`)),
 );
 
@@ -39,5 +39,5 @@ export function useScheme(): ColorScheme {
 
 /** Returns the token values, for props that take a colour instead of a class name. */
 export function useColors(): Colors {
-  return COLORS[useScheme()];
+  return COLORS_BY_SCHEME[useScheme()];
 }

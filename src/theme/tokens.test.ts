@@ -1,4 +1,4 @@
-import { AVATAR_COLORS, COLORS, type Tone } from './tokens';
+import { AVATAR_COLORS, COLORS_BY_SCHEME, type Tone } from './tokens';
 
 const MIN_CONTRAST = 4.5;
 const TONES: Tone[] = [
@@ -30,7 +30,7 @@ function getContrast(...colors: [string, string]): number {
 }
 
 describe.each(['light', 'dark'] as const)('%s colours', (scheme) => {
-  const colors = COLORS[scheme];
+  const colors = COLORS_BY_SCHEME[scheme];
 
   it.each(['foreground', 'foregroundMuted', ...TONES] as const)(
     '%s has 4.5:1 contrast on every surface',
@@ -49,5 +49,5 @@ describe.each(['light', 'dark'] as const)('%s colours', (scheme) => {
 });
 
 it.each(AVATAR_COLORS)('avatar colour %s has 4.5:1 contrast with white', (color) => {
-  expect(getContrast(color, COLORS.light.white)).toBeGreaterThanOrEqual(MIN_CONTRAST);
+  expect(getContrast(color, COLORS_BY_SCHEME.light.white)).toBeGreaterThanOrEqual(MIN_CONTRAST);
 });

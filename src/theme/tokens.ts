@@ -85,7 +85,7 @@ const darkColors: typeof lightColors = {
   otherTint: '#334155',
 };
 
-export const COLORS = { light: lightColors, dark: darkColors };
+export const COLORS_BY_SCHEME = { light: lightColors, dark: darkColors };
 
 /** Avatar backgrounds for white initials, assigned by join index. */
 export const AVATAR_COLORS = [
@@ -102,7 +102,7 @@ export const GUEST_AVATAR_COLOR = '#475569';
 
 export const FLOATING_SHADOW = { boxShadow: '0 8px 20px rgba(15, 23, 42, 0.2)' };
 
-export type ColorScheme = keyof typeof COLORS;
+export type ColorScheme = keyof typeof COLORS_BY_SCHEME;
 export type Colors = typeof lightColors;
 export type ColorToken = keyof Colors;
 /** A colour that has a `<tone>Tint` background. */

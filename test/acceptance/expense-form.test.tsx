@@ -202,6 +202,29 @@ describe('Another currency', () => {
     expect(readShares()).toEqual([6313, 6312, 6250]);
   });
 
+  it('takes the amount charged as the total', async () => {
+    const { readExpenses } = await openExpenses();
+    await fillExpense('Momos', '302');
+    await selectNepaleseRupees();
+    await pressControl('tab', 'Amount charged');
+    await enterText('What your bank or card charged', '195.40');
+
+    await pressButton('Save');
+
+    expect(readExpenses()).toMatchObject([{ amountMinor: 19_540 }]);
+  });
+
+  it('accepts a rate in the other direction', async () => {
+    await openExpenses();
+    await fillExpense('Tea', '160');
+    await selectNepaleseRupees();
+    await pressButton('Swap the currencies');
+
+    await enterText('INR for 1 NPR', '0.625');
+
+    expect(screen.getByText('Counts as ₹100 in this trip')).toBeOnTheScreen();
+  });
+
   it('offers the stored rate for the next expense', async () => {
     await openExpenses();
     await addNepaleseExpense();

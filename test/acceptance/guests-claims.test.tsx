@@ -4,6 +4,7 @@ import { buildExpense, buildRevision } from '@test/factories/records';
 
 import { pressButton, pressControl } from './support/actions';
 import { applyEvent, launchSignedIn, restartApp, seedTrip } from './support/app';
+import { addExpense } from './support/expenses';
 import { launchMembers, launchTripHome, selectParticipantAction } from './support/members';
 
 const SUGGESTION = 'Were you added by name before you joined?';
@@ -22,7 +23,7 @@ function seedLateMember(claimState: 'none' | 'unconfirmed' | 'confirmed') {
   server.updateMember(trip.id, gurpreet.id, {
     claimedGuestId: claimState === 'none' ? null : guest.id,
   });
-  return { ...group, gurpreet };
+  return { ...group, gurpreet, guest };
 }
 
 describe('A member who joined after a guest was added', () => {
@@ -35,6 +36,43 @@ describe('A member who joined after a guest was added', () => {
 
     await pressButton('Members');
     expect(screen.getByText('Rohan hasn’t confirmed that you are “Guru”')).toBeOnTheScreen();
+  });
+
+  it("can keep the guest's delegate", async () => {
+    const { server, trip, gurpreet, guest, rohan } = seedLateMember('none');
+    server.addGuest(trip.id, { ...guest, delegateId: rohan.id });
+    await launchTripHome(server, gurpreet);
+    await pressButton('See names');
+    await pressControl('radio', /Guru/);
+
+    await pressButton('Yes, keep it that way');
+
+    expect(server.readMembers(trip.id).at(-1)).toMatchObject({
+      claimedGuestId: guest.id,
+      delegateId: rohan.id,
+    });
+  });
+
+  it('has one share of a new expense while the claim is unconfirmed', async () => {
+    const { server, trip, gurpreet } = seedLateMember('unconfirmed');
+    await launchTripHome(server, gurpreet);
+    await pressControl('tab', 'Expenses');
+
+    await addExpense('Chai', '400');
+
+    expect(server.readRevisions(trip.id, 'expenses').at(-1)?.shares).toHaveLength(4);
+  });
+
+  it('is flagged to the reviewer for an expense that counts both names', async () => {
+    const { server, trip, gurpreet, guest, rohan } = seedLateMember('unconfirmed');
+    server.addRevisions(trip.id, {
+      expenses: [buildRevision(buildExpense({ participantIds: [guest.id, gurpreet.id] }))],
+    });
+    await launchTripHome(server, rohan);
+
+    await pressButton('Answer');
+
+    expect(screen.getByText(/Both names share 1 expense/)).toBeOnTheScreen();
   });
 
   it('is not asked again after a dismissal and a restart', async () => {

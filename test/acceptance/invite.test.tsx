@@ -1,3 +1,5 @@
+import QRCode from 'react-native-qrcode-svg';
+
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@test/fakes/fakeServices';
@@ -33,6 +35,14 @@ describe('Invite', () => {
 
     expect(services.textSharing.shareText).toHaveBeenCalledWith(
       expect.stringContaining(`https://kafila.example/join/${trip.inviteCode}`),
+    );
+  });
+
+  it('shows the link as a QR code', async () => {
+    const { trip } = await openInvite('asha');
+
+    expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(
+      `https://kafila.example/join/${trip.inviteCode}`,
     );
   });
 
@@ -98,15 +108,31 @@ describe('Join', () => {
     expect(await screen.findByRole('heading', { name: 'Spiti Valley' })).toBeOnTheScreen();
   });
 
+  /** Joins by a launch link, which Android then delivers again on each restart. */
+  async function joinByLaunchLink() {
+    const group = await launchAsNonMember();
+    group.services.links.getInitialUrl.mockResolvedValue(`kafila://join/${group.trip.inviteCode}`);
+    await restartApp(group.services);
+    await screen.findByRole('heading', { name: 'Spiti Valley' });
+    return group;
+  }
+
   it('does not repeat a completed join after a restart', async () => {
-    const { services, trip } = await launchAsNonMember();
-    await applyEvent(() =>
-      services.links.subscribe.mock.lastCall?.[0](`kafila://join/${trip.inviteCode}`),
-    );
+    const { services } = await joinByLaunchLink();
 
     await restartApp(services);
 
     expect(services.backend.requestLog.filter((name) => name === 'joinTrip')).toHaveLength(1);
+  });
+
+  it('asks before a used link rejoins a trip that the user left', async () => {
+    const { server, services, trip, profile } = await joinByLaunchLink();
+    await applyEvent(() => server.callFunction(profile.id, 'leaveTrip', { tripId: trip.id }));
+
+    await restartApp(services);
+
+    expect(await screen.findByText('Join this trip again?')).toBeOnTheScreen();
+    expect(server.readTrip(trip.id).memberIds).not.toContain(profile.id);
   });
 
   it('tells a member that they have already joined', async () => {

@@ -131,7 +131,7 @@ describe('Drafts', () => {
     expect(services.receiptStore.files.size).toBe(0);
   });
 
-  it('restores the form and the photo after a kill behind the camera', async () => {
+  it('restores the form and the photo after a kill while the camera is open', async () => {
     const { services } = await openExpenses();
     keepCameraOpen(services);
     await fillExpense('Taxi', '900');
@@ -143,7 +143,7 @@ describe('Drafts', () => {
     expect(await screen.findByRole('button', { name: 'Remove receipt 1' })).toBeOnTheScreen();
   });
 
-  it('attaches the photo to a saved expense after a kill behind the camera', async () => {
+  it('attaches the photo to a saved expense after a kill while the camera is open', async () => {
     const { services } = await openExpenses();
     keepCameraOpen(services);
     await addExpense('Taxi', '900');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { COLORS } from '@/theme/tokens';
+import { COLORS_BY_SCHEME } from '@/theme/tokens';
 
 import { enterText, pressButton, pressControl } from './support/actions';
 import { applyEvent, launchSignedIn, restartApp, seedTrip } from './support/app';
@@ -31,7 +31,7 @@ describe('Language and theme', () => {
     await pressButton('গোপনীয়তা');
 
     expect(screen.getByRole('heading', { name: 'এই ফোনে' })).toHaveStyle({
-      color: COLORS.dark.foreground,
+      color: COLORS_BY_SCHEME.dark.foreground,
     });
   });
 
@@ -43,7 +43,9 @@ describe('Language and theme', () => {
     await restartApp(services);
 
     expect(screen.getByRole('heading', { name: 'আপনার ট্রিপ' })).toBeOnTheScreen();
-    expect(screen.getByText('Spiti Valley')).toHaveStyle({ color: COLORS.dark.foreground });
+    expect(screen.getByText('Spiti Valley')).toHaveStyle({
+      color: COLORS_BY_SCHEME.dark.foreground,
+    });
   });
 
   it('reports a choice that cannot be stored', async () => {

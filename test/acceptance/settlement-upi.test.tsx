@@ -150,7 +150,7 @@ describe('Settlement confirm', () => {
     expect(screen.queryByText(QUESTION)).toBeNull();
   });
 
-  it('asks after the app was killed behind the UPI app while offline', async () => {
+  it('asks after the app was killed in the background while offline', async () => {
     const { services } = await openAsDebtor();
     await applyEvent(() => services.network.setOnline(false));
     await pressButton('Pay via UPI');

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildExpense, buildRevision } from '@test/factories/records';
 import { FakeServer } from '@test/fakes/fakeServer';
@@ -22,6 +24,16 @@ describe('Trip list', () => {
     await launchWithoutTrips();
 
     expect(screen.getByRole('button', { name: 'Create your first trip' })).toBeOnTheScreen();
+  });
+
+  it('updates the balance on pull-to-refresh', async () => {
+    const { server, trip, rohan } = seedTrip();
+    await launchSignedIn(server, rohan);
+    server.addRevisions(trip.id, { expenses: [buildRevision(buildExpense())] });
+
+    await applyEvent(() => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+
+    expect(screen.getByRole('button', { name: 'Spiti Valley' })).toHaveTextContent(/₹300/);
   });
 
   it("shows a trip's dates, member count and the user's balance", async () => {

@@ -65,7 +65,7 @@ test('check 7: Yes brings the net of the payer to 0 on both phones', async ({ op
   await expect(getButton(creditorPage, 'Rohan: settled up')).toBeVisible();
 });
 
-test('asks for the result after a restart behind the UPI app', async ({ openBalances }) => {
+test('asks for the result after a restart while the UPI app is open', async ({ openBalances }) => {
   const page = await openBalances('rohan');
   await getButton(page, 'Pay via UPI').click();
   await getButton(page, 'Return to Kafila').waitFor();

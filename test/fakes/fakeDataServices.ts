@@ -7,11 +7,13 @@ import { FakeClock } from './fakeClock';
 import { FakeKeyValueStore } from './fakeKeyValueStore';
 import { FakeLifecycle } from './fakeLifecycle';
 import { FakeNetwork } from './fakeNetwork';
+import { FakeReceiptStore } from './fakeReceiptStore';
 import type { FakeServer } from './fakeServer';
 
 export interface FakeDataServices extends DataServices {
   backend: FakeBackend;
   keyValueStore: FakeKeyValueStore;
+  receiptStore: FakeReceiptStore;
   network: FakeNetwork;
   lifecycle: FakeLifecycle;
   clock: FakeClock;
@@ -24,6 +26,7 @@ export function createFakeDataServices(server: FakeServer): FakeDataServices {
   return {
     backend: new FakeBackend(server, network),
     keyValueStore: new FakeKeyValueStore(),
+    receiptStore: new FakeReceiptStore(),
     network,
     lifecycle: new FakeLifecycle(),
     clock,

@@ -7,7 +7,6 @@ import { getLocalDate, parseLocalDate } from '@/domain/dates';
 import type { DateTimePickerProps, Services } from '@/services/types';
 
 import { createFakeDataServices } from './fakeDataServices';
-import { FakeReceiptStore } from './fakeReceiptStore';
 import type { FakeServer } from './fakeServer';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -54,7 +53,6 @@ export function createFakeServices(server: FakeServer) {
     textSharing,
     photoPicker,
     fileExporter,
-    receiptStore: new FakeReceiptStore(),
     DateTimePicker: FakeDateTimePicker,
   } satisfies Services;
 }

@@ -1,4 +1,4 @@
-import { getButton, getInput, getVisibleText, openTrip } from '@test/e2e/support/actions';
+import { getButton, getInput, getVisibleText, openTrip, signIn } from '@test/e2e/support/actions';
 import { createUser, generatePhoneNumber, readLatestCode } from '@test/emulator';
 
 import { captureScreen, test } from './support/fixtures';
@@ -61,4 +61,19 @@ test('trip list and invites', async ({ openPhone, demoUsers, t }) => {
 
   await getButton(page, t('invite.join.enterAnother')).click();
   await captureScreen(page, 'start-join');
+});
+
+test('invited while signed out', async ({ openPhone, t }) => {
+  const page = await openPhone();
+  await page.goto('/join/2222222222');
+  await getButton(page, t('auth.sendCode')).click();
+  await captureScreen(page, 'start-welcome-invited');
+});
+
+test('loading', async ({ openPhone, appLocale, t }) => {
+  const page = await openPhone();
+  const { phoneOrEmail } = await createUser({ locale: appLocale });
+  await page.route(/Firestore\/Listen/, () => undefined);
+  await signIn(page, phoneOrEmail, t);
+  await captureScreen(page, 'start-loading');
 });

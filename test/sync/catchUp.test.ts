@@ -84,7 +84,7 @@ describe('the trip list', () => {
     expect(newPhone.getSummary(tripId)?.netMinor).toBe(60_000);
   });
 
-  it('resolves syncNow after a timeout if the listeners stay silent', async () => {
+  it('resolves syncNow after a timeout if the listeners deliver no snapshot', async () => {
     const { ownerPhone } = await setUpTrip();
     ownerPhone.services.backend.setListenersPaused(true);
 

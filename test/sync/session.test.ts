@@ -1,4 +1,5 @@
 import { createLocalValueKey } from '@/storage/localValueStorage';
+import { getReceiptsKey } from '@/storage/receiptKeys';
 
 import { buildExpense, buildRevision } from '../factories/records';
 import { createFakeDataServices } from '../fakes/fakeDataServices';
@@ -160,6 +161,24 @@ describe('deleteAccount', () => {
     await flushTasks();
 
     expect(listStoredKeys(ownerPhone, '')).toEqual(['kafila/v1/preferences']);
+  });
+
+  it('erases an account that was deleted elsewhere when its contact signs in again', async () => {
+    const { server, tripId, memberPhone } = await setUpOpenTrip();
+    const { receiptStore } = memberPhone.services;
+    const receipt = {
+      ...(await receiptStore.save('file:///a.jpg')),
+      expenseId: 'taxi',
+      addedAt: 1,
+    };
+    await memberPhone.account.localValues.setValue(getReceiptsKey(tripId), { taxi: [receipt] });
+    const { phoneOrEmail } = memberPhone.state.profile;
+    server.callFunction('user-b', 'deleteAccount', {});
+    await flushTasks();
+
+    await signIn(server, memberPhone, phoneOrEmail);
+
+    expect([...listStoredKeys(memberPhone, 'user-b'), ...receiptStore.files.keys()]).toEqual([]);
   });
 
   it('does not report the session as expired', async () => {

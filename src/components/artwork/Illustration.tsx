@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import type { CoverId } from '@/domain/schemas/fields';
 
 import { COVER_SCENES } from './coverScenes';
@@ -68,11 +70,19 @@ const ILLUSTRATIONS = {
 
 export type IllustrationName = keyof typeof ILLUSTRATIONS;
 
+/** Below this window height, the full size would push a state's buttons off the screen. */
+const MIN_FULL_SIZE_HEIGHT = 720;
+
 export function Illustration({ name }: { name: IllustrationName }) {
+  const isFullSize = useWindowDimensions().height >= MIN_FULL_SIZE_HEIGHT;
   return (
     <SceneView
       scene={ILLUSTRATIONS[name]}
-      className="h-[190px] w-[240px] rounded-b-[28px] rounded-t-[120px]"
+      className={
+        isFullSize
+          ? 'h-[190px] w-[240px] rounded-b-[28px] rounded-t-[120px]'
+          : 'h-[114px] w-36 rounded-b-2xl rounded-t-[72px]'
+      }
     />
   );
 }

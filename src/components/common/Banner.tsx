@@ -24,7 +24,12 @@ export function Banner({ message, icon, tone = 'warning', trailing, className }:
       style={{ backgroundColor: colors[`${tone}Tint`] }}
     >
       <Icon glyph={icon} size={18} color={tone} />
-      <Typography aria-live="polite" variant="label" color={tone} className="flex-1 py-2.5">
+      <Typography
+        accessibilityLiveRegion="polite"
+        variant="label"
+        color={tone}
+        className="flex-1 py-2.5"
+      >
         {message}
       </Typography>
       {trailing}

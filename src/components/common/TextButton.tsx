@@ -8,7 +8,7 @@ import { Typography } from './Typography';
 
 interface TextButtonProps extends Pick<
   PressableScaleProps,
-  'onPress' | 'className' | 'aria-label'
+  'onPress' | 'className' | 'aria-label' | 'cancelable'
 > {
   label: string;
   icon?: Glyph;

@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { useColors } from '@/theme/ThemeProvider';
 import { getFontStyle, MAX_FONT_SCALE, type TextVariant } from '@/theme/typography';
@@ -23,6 +23,7 @@ export function BareInput({ variant = 'body', style, ...inputProps }: BareInputP
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.foregroundMuted}
       cursorColor={colors.accent}
+      selectionColor={Platform.select({ ios: colors.accent })}
       style={[
         {
           fontFamily,

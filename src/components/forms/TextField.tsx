@@ -57,7 +57,7 @@ export function TextField({
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={twMerge(
             'min-h-[50px] flex-1 py-0',
-            isCompact && 'min-h-10',
+            isCompact && 'min-h-11',
             inputProps.multiline && 'min-h-24 py-3',
           )}
           onFocus={(event) => {

@@ -1,4 +1,3 @@
-import { BASIS_POINTS_PER_PERCENT } from '@/domain/expense-form/money';
 import { getEntryAction, type HistoryEntry } from '@/domain/history/entries';
 import {
   listChangesSince,
@@ -7,6 +6,7 @@ import {
 } from '@/domain/history/fieldChanges';
 import type { FieldValue } from '@/domain/history/fields';
 import { formatAmountMinor } from '@/domain/money';
+import { formatPercent } from '@/domain/percent';
 
 import type { HistoryContext } from './useHistoryContext';
 
@@ -35,7 +35,7 @@ function formatValue({ t, dates, names, activities }: HistoryContext, value: Fie
     case 'shareCount':
       return t('history.values.shareCount', { count: value.count });
     case 'percent':
-      return `${value.basisPoints / BASIS_POINTS_PER_PERCENT}%`;
+      return formatPercent(value.basisPoints);
     case 'option':
       return t(`history.options.${value.option}`);
   }

@@ -2,13 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ArrowRightIcon from 'react-native-heroicons/outline/ArrowRightIcon';
+import ExclamationTriangleIcon from 'react-native-heroicons/outline/ExclamationTriangleIcon';
 
 import { Avatar } from '@/components/common/Avatar';
+import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { Typography } from '@/components/common/Typography';
 import { Sheet, type SheetControls } from '@/components/overlays/Sheet';
-import { findClaim, type GuestClaim } from '@/domain/membership/guestClaims';
+import { countDoubleShares, findClaim, type GuestClaim } from '@/domain/membership/guestClaims';
 import type { TripData } from '@/domain/tripData';
 import { useParticipantNames } from '@/hooks/useParticipantNames';
 
@@ -48,6 +50,7 @@ export function ClaimReviewSheet({ tripData, claim, isOpen, onClose }: ClaimRevi
   const name = useParticipantNames(tripData.roster).getName(member.userId);
   const guestName = getGuestName(t, guest);
   const isClaimCurrent = findClaim(tripData, member.userId)?.guest.id === guest.id;
+  const doubleShareCount = countDoubleShares(tripData.records.expenses, claim);
 
   function submitAnswer(answerClaim: (claim: GuestClaim) => void) {
     onClose();
@@ -81,6 +84,12 @@ export function ClaimReviewSheet({ tripData, claim, isOpen, onClose }: ClaimRevi
           caption={t('members.review.memberCaption')}
         />
       </View>
+      {doubleShareCount > 0 && (
+        <Banner
+          icon={ExclamationTriangleIcon}
+          message={t('members.review.doubleCount', { count: doubleShareCount })}
+        />
+      )}
       <Button label={t('members.review.confirm')} onPress={() => submitAnswer(confirmClaim)} />
       <Button
         variant="secondary"

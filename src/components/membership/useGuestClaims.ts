@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/components/overlays/ConfirmProvider';
 import { showToast } from '@/components/overlays/toast';
+import { getDelegateId } from '@/domain/membership/delegates';
 import {
   getClaimId,
   listClaimsToReview,
@@ -43,10 +44,27 @@ export function useGuestClaims(tripData: TripData) {
     return localValues.updateValue(declinedIdsKey, (ids = []) => [...ids, getClaimId(claim)]);
   }
 
+  /** The guest's delegate carries over only with consent, since a delegate receives payments. */
+  async function chooseDelegateId(guest: Guest): Promise<string | null> {
+    const ownDelegateId = getDelegateId(tripData.roster, userId);
+    const delegateId = getDelegateId(tripData.roster, guest.id);
+    if (ownDelegateId !== null || delegateId === null || delegateId === userId)
+      return ownDelegateId;
+
+    const isConfirmed = await confirm({
+      title: t('members.claim.keepDelegate', { name: getName(delegateId) }),
+      message: t('members.delegate.user.message'),
+      confirmLabel: t('members.claim.keepDelegateConfirm'),
+      cancelLabel: t('members.delegate.user.none'),
+    });
+    return isConfirmed ? delegateId : null;
+  }
+
   async function claimGuest(guest: Guest) {
+    const delegateId = await chooseDelegateId(guest);
     const isOwnGuest = guest.ownerId === userId;
     if (isOwnGuest) await actions.saveGuest(tripId, guest.id, { linkedUserId: userId });
-    await actions.updateOwnMember(tripId, { claimedGuestId: guest.id });
+    await actions.updateOwnMember(tripId, { claimedGuestId: guest.id, delegateId });
     await dismissSuggestion();
     const isConfirmed = isOwnGuest || guest.linkedUserId === userId;
     showToast({

@@ -7,7 +7,6 @@ import { Sheet, type SheetControls } from './Sheet';
 
 export interface MenuItem {
   label: string;
-  subtitle?: string;
   icon: Glyph;
   isDestructive?: boolean;
   onPress: () => void;
@@ -34,7 +33,6 @@ export function MenuSheet({ items, ...sheetProps }: MenuSheetProps) {
             <ListRow
               key={item.label}
               title={item.label}
-              subtitle={item.subtitle}
               icon={item.icon}
               color={item.isDestructive ? 'error' : 'foreground'}
               onPress={() => selectItem(item)}

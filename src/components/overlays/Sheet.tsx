@@ -15,6 +15,8 @@ import { Typography } from '@/components/common/Typography';
 import { useBottomInsets } from '@/hooks/useBottomInsets';
 import { useColors } from '@/theme/ThemeProvider';
 
+import { registerOpenSheet } from './SheetUnderlay';
+
 const TOP_MARGIN = 48;
 const ANIMATION_CONFIG = { duration: 220 };
 
@@ -53,12 +55,14 @@ function SheetModal({ isOpen, onClose, title, message, children }: SheetProps) {
     if (!isOpen) return;
     const modal = modalRef.current;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    const unregisterSheet = registerOpenSheet();
     Keyboard.dismiss();
     Toast.hide();
     modal?.present();
     isPresentedRef.current = true;
     return () => {
       subscription.remove();
+      unregisterSheet();
       isPresentedRef.current = false;
       modal?.dismiss();
     };
@@ -86,7 +90,6 @@ function SheetModal({ isOpen, onClose, title, message, children }: SheetProps) {
       <BottomSheetScrollView>
         <View
           role="dialog"
-          aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
           // Takes every touch while the sheet slides out, so a second tap cannot act again.

@@ -1,6 +1,7 @@
 import { AccessibilityInfo, View } from 'react-native';
 import CheckCircleIcon from 'react-native-heroicons/outline/CheckCircleIcon';
 import ExclamationCircleIcon from 'react-native-heroicons/outline/ExclamationCircleIcon';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
 import { Icon } from '@/components/common/Icon';
@@ -40,7 +41,15 @@ function ToastBody({ message, isError, action }: ToastContent) {
       <Typography variant="detail" color="onPrimary" className="flex-1 py-3">
         {message}
       </Typography>
-      {action && <TextButton label={action.label} color="accentTint" onPress={handleActionPress} />}
+      {/* The swipe gesture would otherwise cancel a press that moves 2 points. */}
+      {action && (
+        <TextButton
+          cancelable={false}
+          label={action.label}
+          color="accentTint"
+          onPress={handleActionPress}
+        />
+      )}
     </View>
   );
 }
@@ -52,7 +61,15 @@ const TOAST_CONFIG = {
 
 export function ToastHost() {
   const { floatingInset } = useBottomInsets();
+  // The library avoids the keyboard on iOS only.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   return (
-    <Toast config={TOAST_CONFIG} type="notice" position="bottom" bottomOffset={floatingInset} />
+    <Toast
+      config={TOAST_CONFIG}
+      type="notice"
+      position="bottom"
+      avoidKeyboard={false}
+      bottomOffset={floatingInset + keyboardHeight}
+    />
   );
 }

@@ -13,7 +13,13 @@ function getNoticeKey({ access, isDownloaded, isUpdateRequired }: TripData, isOn
 }
 
 /** Says why a trip's data is incomplete, unless its download is in progress. */
-export function DownloadNotice({ tripData, className }: { tripData: TripData; className: string }) {
+export function DownloadNotice({
+  tripData,
+  className,
+}: {
+  tripData: TripData;
+  className?: string;
+}) {
   const { t } = useTranslation();
   const isOnline = useAccountState((state) => state.isOnline);
   const noticeKey = getNoticeKey(tripData, isOnline);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { ListCard } from '@/components/common/Card';
-import { SectionLabel } from '@/components/common/SectionLabel';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { TextButton } from '@/components/common/TextButton';
 import { Sheet, type SheetControls } from '@/components/overlays/Sheet';
 import { usePagination } from '@/hooks/usePagination';
@@ -50,7 +50,7 @@ function OutboxSection({ status, ops, actions }: OutboxSectionProps) {
 
   return (
     <>
-      <SectionLabel title={t(`sync.outbox.${status}`, { total: ops.length })} />
+      <SectionHeading title={t(`sync.outbox.${status}`, { total: ops.length })} />
       {actions && ops.length > 1 && <BulkOpButtons ops={ops} actions={actions} />}
       <ListCard>
         {visibleItems.map((op) => (

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/components/overlays/ConfirmProvider';
 import { useAccount, useAccountState } from '@/hooks/useAccount';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useDataRemoval } from '@/hooks/useDataRemoval';
 import type { OutboxOp } from '@/sync/outboxOp';
 
 export type FailedOpActions = ReturnType<typeof useFailedOpActions>;
@@ -12,7 +11,6 @@ export function useFailedOpActions() {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { actions } = useAccount();
-  const { discardOp } = useDataRemoval();
   const tripSummaries = useAccountState((state) => state.tripSummaries);
 
   function canRetryOp({ tripId }: OutboxOp): boolean {
@@ -32,7 +30,7 @@ export function useFailedOpActions() {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    for (const op of ops) await discardOp(op);
+    for (const op of ops) await actions.discardOp(op.id);
   });
 
   return {

@@ -81,7 +81,7 @@ function CalendarHeader({ month, addMonth }: CalendarHeaderProps) {
           label={t('trips.form.previousMonth')}
           onPress={() => addMonth(-1)}
         />
-        <Typography aria-live="polite" weight="semibold">
+        <Typography accessibilityLiveRegion="polite" weight="semibold">
           {formatMonth(month.toString('yyyy-MM-dd'))}
         </Typography>
         <IconButton
@@ -134,6 +134,8 @@ function CalendarDay({ date, state, marking = {}, onPress }: CalendarDayProps) {
       )}
     >
       <View
+        // Android loses the radius of a flattened view that gains a background.
+        collapsable={false}
         className={twJoin(
           'flex-1 items-center justify-center rounded-full',
           isEndpoint && 'bg-primary',

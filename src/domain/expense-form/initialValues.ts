@@ -1,16 +1,13 @@
-import maxBy from 'lodash/maxBy';
-import sortBy from 'lodash/sortBy';
-import union from 'lodash/union';
+import difference from 'lodash/difference';
 
+import { listClaimedGuestIds } from '../membership/guestClaims';
 import { formatPlainAmount } from '../money';
-import { getActiveParticipants, resolveParticipantId, type Roster } from '../roster';
+import { BASIS_POINTS_PER_PERCENT } from '../percent';
+import { getActiveParticipants } from '../roster';
 import type { Activity, Expense } from '../schemas/records';
 import type { SplitWeight } from '../splits';
 import type { TripData } from '../tripData';
-import { BASIS_POINTS_PER_PERCENT } from './money';
 import type { ExpenseFormValues, MoneyInputs, ParticipantTexts } from './values';
-
-type TripContext = Pick<TripData, 'trip' | 'roster'>;
 
 function formatWeights(
   weights: readonly SplitWeight[],
@@ -25,11 +22,13 @@ function getInputWeights({ weights, shares }: Expense): SplitWeight[] {
 
 /** The user paid, today, split evenly among everyone. `activity` supplies title, date and category. */
 export function buildNewExpenseValues(
-  { trip, roster }: TripContext,
+  tripData: TripData,
   userId: string,
   today: string,
   activity?: Activity,
 ): ExpenseFormValues {
+  const { trip, roster } = tripData;
+  const activeIds = getActiveParticipants(roster).map(({ id }) => id);
   return {
     title: activity?.title ?? '',
     notes: '',
@@ -47,7 +46,8 @@ export function buildNewExpenseValues(
       payerId: userId,
       coPayerTexts: {},
       splitMode: 'even',
-      evenIds: getActiveParticipants(roster).map(({ id }) => id),
+      // Until a claim is confirmed, the roster has that person twice.
+      evenIds: difference(activeIds, listClaimedGuestIds(tripData)),
       splitTexts: { custom: {}, shares: {}, percent: {} },
     },
   };
@@ -107,65 +107,22 @@ function getGreatestCommonDivisor(left: number, right: number): number {
   return right === 0 ? left : getGreatestCommonDivisor(right, left % right);
 }
 
-/** A refund of `expense`. Custom amounts become shares, so a part refund keeps their proportions. */
-export function buildRefundValues(expense: Expense, today: string): ExpenseFormValues {
-  const refund: Expense = {
-    ...expense,
-    expenseType: 'refund',
-    date: today,
-    notes: null,
-    coPayers: [],
-  };
-  if (expense.splitMode !== 'custom') return buildEditValues(refund);
-
+function convertCustomSplitToShares(expense: Expense): Expense {
+  if (expense.splitMode !== 'custom') return expense;
   const amounts = getInputWeights(expense);
   const divisor = amounts.map(({ weight }) => weight).reduce(getGreatestCommonDivisor);
   const weights = amounts.map(({ userId, weight }) => ({ userId, weight: weight / divisor }));
-  return buildEditValues({ ...refund, splitMode: 'shares', weights });
+  return { ...expense, splitMode: 'shares', weights };
 }
 
-/**
- * Returns the weights of the trip's latest split by shares. Someone who was left out of it gets
- * 0, and someone who joined after it gets 1.
- */
-export function suggestShareTexts(
-  expenses: readonly Expense[],
-  roster: Roster,
-  participantIds: readonly string[],
-): ParticipantTexts {
-  const latest = maxBy(
-    expenses.filter(
-      ({ splitMode, expenseType }) => splitMode === 'shares' && expenseType === 'purchase',
-    ),
-    (expense) => expense.createdAt,
-  );
-
-  function suggestWeight(participantId: string): number {
-    const participant = roster.participantsById.get(participantId);
-    if (!latest || !participant) return 1;
-    const entry = latest.weights?.find(
-      ({ userId }) => resolveParticipantId(roster, userId) === participant.id,
-    );
-    return entry?.weight ?? (participant.joinedAt > latest.createdAt ? 1 : 0);
-  }
-  return Object.fromEntries(participantIds.map((id) => [id, String(suggestWeight(id))]));
-}
-
-/**
- * Lists the form's rows in `joinedAt` order: everyone whom `inputs` name, and every other active
- * participant. A merged guest keeps the guest's id, so undoing the link restores their expenses.
- */
-export function listFormParticipantIds(roster: Roster, inputs: MoneyInputs): string[] {
-  const namedIds = union(
-    [inputs.payerId],
-    inputs.evenIds,
-    ...[inputs.coPayerTexts, ...Object.values(inputs.splitTexts)].map((texts) =>
-      Object.keys(texts),
-    ),
-  );
-  const resolvedIds = namedIds.map((id) => resolveParticipantId(roster, id));
-  const otherIds = getActiveParticipants(roster)
-    .map(({ id }) => id)
-    .filter((id) => !resolvedIds.includes(id));
-  return sortBy([...namedIds, ...otherIds], (id) => roster.participantsById.get(id)?.joinIndex);
+/** A refund of `expense`. It keeps no input that would be wrong for a part of the amount. */
+export function buildRefundValues(expense: Expense, today: string): ExpenseFormValues {
+  const values = buildEditValues(convertCustomSplitToShares(expense));
+  return {
+    ...values,
+    expenseType: 'refund',
+    date: today,
+    notes: '',
+    money: { ...values.money, chargedText: '', coPayerTexts: {} },
+  };
 }

@@ -98,6 +98,10 @@ describe('evaluateMoney', () => {
     ['every share is 0', buildSplit('shares', ['0', '0', ''])],
     ['percentages sum to 99', buildSplit('percent', ['33', '33', '33'])],
     ['co-payments exceed the total', { coPayerTexts: { 'user-b': '900.01' } }],
+    [
+      'the comma of the rate is ambiguous',
+      { currency: 'USD', rateBaseCurrency: 'USD', rateText: '1,625' },
+    ],
     ['the rate is 0', { ...NEPALESE_RUPEES, rateText: '0' }],
   ])('returns no money when %s', (_, overrides) => {
     expect(evaluateInputs(overrides).money).toBeNull();

@@ -3,13 +3,12 @@ import sumBy from 'lodash/sumBy';
 import type { Currency } from '../currency';
 import { parseAmountMinor } from '../money';
 import { parseFixedPoint, type NumberErrorCode, type ParsedNumber } from '../numbers';
+import { BASIS_POINTS_PER_PERCENT } from '../percent';
 import type { Expense } from '../schemas/records';
 import { splitByWeights, type SplitWeight } from '../splits';
 import { computeTotal, type Total } from './total';
 import type { MoneyInputs, ParticipantTexts } from './values';
 
-/** Percentages are handled as basis points. */
-export const BASIS_POINTS_PER_PERCENT = 100;
 const FULL_BASIS_POINTS = 100 * BASIS_POINTS_PER_PERCENT;
 
 export type ExpenseMoney = Pick<

@@ -3,15 +3,19 @@ import { convertAmountMinor, formatRate, RATE_DECIMAL_COUNT } from '../exchange'
 import { checkExpenseRange, parseAmountMinor } from '../money';
 import { parseFixedPoint, type NumberErrorCode } from '../numbers';
 import type { Expense } from '../schemas/records';
+import { normalizeInput } from '../text';
 import type { MoneyInputs } from './values';
 
 export interface TotalFailure {
   ok: false;
   field: 'amountText' | 'rateText' | 'chargedText';
-  errorCode: NumberErrorCode | 'belowMinimum' | 'aboveMaximum' | 'invalidRate';
+  errorCode: NumberErrorCode | 'belowMinimum' | 'aboveMaximum' | 'invalidRate' | 'ambiguousRate';
 }
 
 export type Total = ({ ok: true } & Pick<Expense, 'amountMinor' | 'originalAmount'>) | TotalFailure;
+
+/** A rate can have three decimals, so the comma of `83,125` may be a decimal or a grouping mark. */
+const AMBIGUOUS_RATE_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
 
 function convertTotal(inputs: MoneyInputs, enteredMinor: number, tripCurrency: Currency): Total {
   const { currency, rateBaseCurrency } = inputs;
@@ -29,6 +33,9 @@ function convertTotal(inputs: MoneyInputs, enteredMinor: number, tripCurrency: C
     return charged.ok ? { ...charged, originalAmount } : { ...charged, field: 'chargedText' };
   }
 
+  if (AMBIGUOUS_RATE_PATTERN.test(normalizeInput(inputs.rateText))) {
+    return { ok: false, field: 'rateText', errorCode: 'ambiguousRate' };
+  }
   const rate = parseFixedPoint(inputs.rateText, RATE_DECIMAL_COUNT);
   if (!rate.ok || rate.value === 0)
     return { ok: false, field: 'rateText', errorCode: 'invalidRate' };

@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 
+import { getSettlerId } from '../roster';
 import type { Profile } from '../schemas/documents';
 import { compareRevisions, type Revision } from '../schemas/revisions';
 import type { TripData } from '../tripData';
@@ -21,7 +22,7 @@ function listBalances({ roster, balances }: TripData) {
   return [...balances.netBalances].map(([participantId, netMinor]) => ({
     participantId,
     netMinor,
-    settlerId: roster.participantsById.get(participantId)?.settlerId ?? participantId,
+    settlerId: getSettlerId(roster, participantId),
   }));
 }
 

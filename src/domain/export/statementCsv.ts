@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import keyBy from 'lodash/keyBy';
 
-import type { Roster } from '../roster';
+import { getSettlerId, type Roster } from '../roster';
 import type { Trip } from '../schemas/documents';
 import { listPersonTotals, sumSpending } from '../spending/totals';
 import type { TripData } from '../tripData';
@@ -50,7 +50,7 @@ function buildBalanceRows(t: TFunction, tripData: TripData, getName: GetName): R
     t('exporting.csv.combinedBalance'),
   ];
   const rows = listParticipantIds(tripData).map((id): Row => {
-    const settlerId = roster.participantsById.get(id)?.settlerId ?? id;
+    const settlerId = getSettlerId(roster, id);
     return [
       getName(id),
       getCell(totalsById[id]?.paidMinor),

@@ -3,8 +3,8 @@ import type { TFunction } from 'i18next';
 import { getExpenseSign } from '../balances';
 import { getLocalDate } from '../dates';
 import { getQuoteCurrency } from '../exchange';
-import { BASIS_POINTS_PER_PERCENT } from '../expense-form/money';
 import { formatPlainAmount } from '../money';
+import { formatPercent } from '../percent';
 import type { Roster } from '../roster';
 import type { Expense, Settlement } from '../schemas/records';
 import { listPayers } from '../spending/portions';
@@ -52,7 +52,7 @@ function formatPayers(expense: Expense, roster: Roster, getName: GetName): strin
 function formatSplit({ splitMode, weights }: Expense, modeLabel: string, getName: GetName): string {
   if (weights === null || splitMode === 'custom') return modeLabel;
   const weightTexts = weights.map(({ userId, weight }) => {
-    const value = splitMode === 'percent' ? `${weight / BASIS_POINTS_PER_PERCENT}%` : weight;
+    const value = splitMode === 'percent' ? formatPercent(weight) : weight;
     return `${getName(userId)} (${value})`;
   });
   return `${modeLabel}: ${weightTexts.join(LIST_SEPARATOR)}`;

@@ -1,6 +1,7 @@
 /** A member claims a guest as themselves, and the guest's owner confirms the claim to link them. */
 import { findLinkedMember } from '../roster';
 import type { Guest, Member } from '../schemas/documents';
+import type { Expense } from '../schemas/records';
 import type { TripData } from '../tripData';
 
 type ParticipantDocuments = Pick<TripData, 'members' | 'guests'>;
@@ -49,4 +50,19 @@ export function shouldSuggestClaim(documents: ParticipantDocuments, userId: stri
 /** Includes `member.updatedAt`, so that a claim which is withdrawn and made again has a new id. */
 export function getClaimId({ member, guest }: GuestClaim): string {
   return `${member.userId}/${guest.id}/${member.updatedAt}`;
+}
+
+/** Lists the guests whom a member says they are, whether or not that is confirmed. */
+export function listClaimedGuestIds(documents: ParticipantDocuments): string[] {
+  return documents.members.flatMap(({ userId }) => findClaim(documents, userId)?.guest.id ?? []);
+}
+
+/** Counts the expenses in which the member and the guest of `claim` each have a share. */
+export function countDoubleShares(
+  expenses: readonly Expense[],
+  { member, guest }: GuestClaim,
+): number {
+  return expenses.filter(({ shares }) =>
+    [member.userId, guest.id].every((id) => shares.some(({ userId }) => userId === id)),
+  ).length;
 }

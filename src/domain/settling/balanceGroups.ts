@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
-import type { Roster } from '../roster';
+import { getSettlerId, type Roster } from '../roster';
 import type { TripBalances } from '../tripBalances';
 
 export interface ParticipantBalance {
@@ -13,10 +13,6 @@ export interface ParticipantBalance {
 export interface BalanceGroup extends ParticipantBalance {
   /** The own net of each person in the group, settler first. Empty for a group of one. */
   parts: ParticipantBalance[];
-}
-
-export function getSettlerId(roster: Roster, participantId: string): string {
-  return roster.participantsById.get(participantId)?.settlerId ?? participantId;
 }
 
 /** Lists the active participants and everyone else whose net is not 0, in join order. */

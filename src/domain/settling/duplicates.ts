@@ -2,9 +2,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 
-import type { Roster } from '../roster';
+import { getSettlerId, type Roster } from '../roster';
 import type { Settlement } from '../schemas/records';
-import { getSettlerId } from './balanceGroups';
 
 export const DUPLICATE_WINDOW_MS = 3 * millisecondsInDay;
 

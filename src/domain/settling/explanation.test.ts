@@ -8,14 +8,14 @@ import { computeTripBalances } from '../tripBalances';
 import { explainBalance, getLedgerIds, type BalanceTerm } from './explanation';
 
 const mergedGuest = buildGuest({ linkedUserId: 'user-b' });
-const dependentGuest = buildGuest({ delegateId: 'user-b' });
+const dependantGuest = buildGuest({ delegateId: 'user-b' });
 const roster = buildRoster(
   [
     buildMember({ userId: 'user-a' }),
     buildMember({ userId: 'user-b', claimedGuestId: mergedGuest.id }),
     buildMember({ userId: 'user-c' }),
   ],
-  [mergedGuest, dependentGuest],
+  [mergedGuest, dependantGuest],
 );
 const ledgerIds = new Set(['user-b']);
 
@@ -28,8 +28,8 @@ describe('getLedgerIds', () => {
     expect(getLedgerIds(roster, 'user-b', false)).toEqual(new Set(['user-b', mergedGuest.id]));
   });
 
-  it('includes a dependent with isCombined', () => {
-    expect(getLedgerIds(roster, 'user-b', true)).toContain(dependentGuest.id);
+  it('includes a dependant with isCombined', () => {
+    expect(getLedgerIds(roster, 'user-b', true)).toContain(dependantGuest.id);
   });
 });
 

@@ -5,10 +5,10 @@ import { buildRoster } from '../roster';
 import type { Settlement } from '../schemas/records';
 import { listOpenTransfers } from './transfers';
 
-const dependentGuest = buildGuest({ delegateId: 'user-b' });
+const dependantGuest = buildGuest({ delegateId: 'user-b' });
 const roster = buildRoster(
   ['user-a', 'user-b', 'user-c', 'user-d'].map((userId) => buildMember({ userId })),
-  [dependentGuest],
+  [dependantGuest],
 );
 const transfers = [
   { fromId: 'user-b', toId: 'user-a', amountMinor: 30_000 },
@@ -23,8 +23,8 @@ it('lists the transfers of the user first', () => {
 it.each<[string, Partial<Settlement>, number[]]>([
   ['a pending settlement to every transfer of its payer', { status: 'pending' }, [1, 1, 0]],
   [
-    'the pending settlement of a dependent to the settler',
-    { status: 'pending', fromId: dependentGuest.id },
+    'the pending settlement of a dependant to the settler',
+    { status: 'pending', fromId: dependantGuest.id },
     [1, 1, 0],
   ],
   ['a cancelled settlement to no transfer', { status: 'cancelled' }, [0, 0, 0]],

@@ -1,9 +1,8 @@
 import sortBy from 'lodash/sortBy';
 
 import type { Transfer } from '../balances';
-import type { Roster } from '../roster';
+import { getSettlerId, type Roster } from '../roster';
 import type { Settlement } from '../schemas/records';
-import { getSettlerId } from './balanceGroups';
 
 export interface OpenTransfer extends Transfer {
   /** Every pending settlement of the payer, since a new expense can change whom they should pay. */

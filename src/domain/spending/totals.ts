@@ -9,6 +9,7 @@ import { CATEGORIES, type Category } from '../schemas/fields';
 import type { Expense } from '../schemas/records';
 import { splitByWeights } from '../splits';
 import { getPosition, type Position } from './portions';
+import { sumExpensesBy } from './sums';
 
 export interface CategoryTotal {
   category: Category;
@@ -32,14 +33,6 @@ export function getSignedAmount(expense: Expense): number {
 
 export function sumSpending(expenses: readonly Expense[]): number {
   return sumBy(expenses, getSignedAmount);
-}
-
-function sumSpendingBy(expenses: readonly Expense[], field: 'category' | 'date') {
-  const totals = new Map<string, number>();
-  for (const expense of expenses) {
-    totals.set(expense[field], (totals.get(expense[field]) ?? 0) + getSignedAmount(expense));
-  }
-  return totals;
 }
 
 /** Expenses are immutable, so a sum after one save reads the shares of that expense only. */
@@ -70,7 +63,7 @@ export function sumPositions(
 
 /** Lists the categories whose total is not 0, largest first. */
 export function listCategoryTotals(expenses: readonly Expense[]): CategoryTotal[] {
-  const totalsByCategory = sumSpendingBy(expenses, 'category');
+  const totalsByCategory = sumExpensesBy(expenses, 'category');
   const totals = CATEGORIES.map((category) => ({
     category,
     totalMinor: totalsByCategory.get(category) ?? 0,
@@ -89,7 +82,7 @@ export function listCategoryTotals(expenses: readonly Expense[]): CategoryTotal[
 
 /** Returns a total for each date of `range`, and one for each side of it. */
 export function computeDayTotals(expenses: readonly Expense[], range: DateRange) {
-  const totalsByDate = sumSpendingBy(expenses, 'date');
+  const totalsByDate = sumExpensesBy(expenses, 'date');
   return {
     days: listDates(range).map((date): DayTotal => ({
       date,

@@ -15,6 +15,7 @@ import { readLatestCode } from '../../emulator';
 import { FakeKeyValueStore } from '../../fakes/fakeKeyValueStore';
 import { FakeLifecycle } from '../../fakes/fakeLifecycle';
 import { FakeNetwork } from '../../fakes/fakeNetwork';
+import { FakeReceiptStore } from '../../fakes/fakeReceiptStore';
 import { Phone } from '../../sync/phone';
 import { trackListeners, type TrackedBackend } from './trackListeners';
 
@@ -45,6 +46,7 @@ export async function launchEmulatorPhone(
     backend: trackListeners(createFirebaseBackend(createEmulatorApp(ports))),
     keyValueStore: new FakeKeyValueStore(),
     network: new FakeNetwork(),
+    receiptStore: new FakeReceiptStore(),
     lifecycle: new FakeLifecycle(),
     createId: () => randomUUID(),
     getNow: () => Date.now(),

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { SectionLabel } from '@/components/common/SectionLabel';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { Screen } from '@/components/layout/Screen';
 import { getUnavailableReason } from '@/domain/settling/availability';
 import { useBottomInsets } from '@/hooks/useBottomInsets';
@@ -44,7 +44,7 @@ export function BalanceDetailScreen({ route }: ScreenProps<'BalanceDetail'>) {
             <>
               <BalanceSummary tripData={tripData} balance={balance} />
               {lines.length > 0 && (
-                <SectionLabel title={t('balances.detail.lines')} className="pb-2.5 pt-4" />
+                <SectionHeading title={t('balances.detail.lines')} className="pb-2.5 pt-4" />
               )}
             </>
           }

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { FormTextField } from '@/components/forms/FormTextField';
-import { SubmitButton } from '@/components/forms/SubmitButton';
+import { TripSubmitButton } from '@/components/forms/TripSubmitButton';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { ScrollScreen } from '@/components/layout/Screen';
 import type { Settlement } from '@/domain/schemas/records';
@@ -57,7 +57,7 @@ function ReferenceForm({ tripData, settlement }: { tripData: TripData; settlemen
   return (
     <FormScreen
       title={t('payments.reference.title')}
-      footer={<SubmitButton action={submitAction} />}
+      footer={<TripSubmitButton access={tripData.access} action={submitAction} />}
     >
       <Card>
         <TransferHeading

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SubmitButton } from '@/components/forms/SubmitButton';
+import { TripSubmitButton } from '@/components/forms/TripSubmitButton';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
@@ -20,7 +20,13 @@ export function SettlementEditScreen({ route }: ScreenProps<'SettlementEdit'>) {
   return (
     <FormScreen
       title={t('payments.add')}
-      footer={<SubmitButton action={submitAction} label={t('payments.form.submit')} />}
+      footer={
+        <TripSubmitButton
+          access={tripData.access}
+          action={submitAction}
+          label={t('payments.form.submit')}
+        />
+      }
     >
       <View className="gap-4">
         <View className="flex-row flex-wrap gap-x-2 gap-y-3">

@@ -64,7 +64,7 @@ export function ExpenseDetailScreen({ navigation, route }: ScreenProps<'ExpenseD
       {expense.notes !== null && <ExpenseNotes notes={expense.notes} />}
       <ExpensePayers expense={expense} roster={tripData.roster} />
       <ExpenseSplit expense={expense} roster={tripData.roster} />
-      {!expense.deleted && <ExpenseReceipts tripData={tripData} expenseId={expenseId} />}
+      <ExpenseReceipts tripData={tripData} expenseId={expenseId} />
       {isEditable && expense.expenseType === 'purchase' && (
         <Button
           variant="secondary"

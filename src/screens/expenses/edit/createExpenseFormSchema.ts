@@ -25,7 +25,8 @@ function getTotalErrorMessage(
         amount: formatAmountMinor(maxMinor, currency),
       });
     case 'invalidRate':
-      return t('expenseEdit.errors.invalidRate');
+    case 'ambiguousRate':
+      return t(`expenseEdit.errors.${errorCode}`);
     default:
       return t(`errors.amount.${errorCode}`);
   }

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import CameraIcon from 'react-native-heroicons/outline/CameraIcon';
+import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 
+import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
-import { CategoryPicker } from '@/components/forms/CategoryPicker';
+import { CategoryChips } from '@/components/forms/CategoryChips';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { TripSubmitButton } from '@/components/forms/TripSubmitButton';
 import { FormScreen } from '@/components/layout/FormScreen';
@@ -32,6 +34,9 @@ export function ExpenseEditScreen({ route }: ScreenProps<'ExpenseEdit'>) {
   const draftPhotos = useDraftPhotos(tripId, source, form.values);
   const saveAction = useSaveExpense(form, source, draftPhotos);
   const { expenseType, category, money } = form.values;
+  const isDeletedElsewhere =
+    source.original !== undefined &&
+    !tripData.records.expenses.some(({ id }) => id === source.expenseId);
 
   return (
     <FormScreen
@@ -50,6 +55,9 @@ export function ExpenseEditScreen({ route }: ScreenProps<'ExpenseEdit'>) {
         </>
       }
     >
+      {isDeletedElsewhere && (
+        <Banner icon={TrashIcon} message={t('expenseEdit.deletedElsewhere')} />
+      )}
       <Card className="gap-3">
         <AmountInput form={form} />
         <FormTextField
@@ -64,7 +72,7 @@ export function ExpenseEditScreen({ route }: ScreenProps<'ExpenseEdit'>) {
         <DraftPhotoStrip {...draftPhotos} />
       </Card>
       {money.currency !== tripData.trip.currency && <ConversionCard form={form} />}
-      <CategoryPicker value={category} onChange={(value) => form.setValue('category', value)} />
+      <CategoryChips value={category} onChange={(value) => form.setValue('category', value)} />
       <SplitCard form={form} />
       <ExtraOptions form={form} />
       <MenuSheet {...draftPhotos.menuProps} />

@@ -15,7 +15,7 @@ import { useToday } from '@/hooks/useNow';
 import { createDateFormatter } from '@/i18n/dateFormatter';
 
 import { DateHeading } from './components/DateHeading';
-import { ExpenseRow } from './components/ExpenseRow';
+import { ExpenseEntry } from './components/ExpenseEntry';
 import { FilterBar } from './components/FilterBar';
 import { NoExpenses } from './components/NoExpenses';
 import { TotalsCard } from './components/TotalsCard';
@@ -54,7 +54,7 @@ export function ExpensesSegment({ tripData }: { tripData: TripData }) {
               total={formatAmountMinor(row.totalMinor, trip.currency)}
             />
           ) : (
-            <ExpenseRow
+            <ExpenseEntry
               tripId={trip.id}
               expense={row.expense}
               roster={roster}

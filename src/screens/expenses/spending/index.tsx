@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { ScrollScreen } from '@/components/layout/Screen';
+import { DownloadNotice } from '@/components/sync/DownloadNotice';
 import { computeSpending } from '@/domain/spending/totals';
 import { useAccount } from '@/hooks/useAccount';
 import { useTrip } from '@/hooks/useTrip';
@@ -26,6 +27,7 @@ export function SpendingScreen({ route }: ScreenProps<'Spending'>) {
 
   return (
     <ScrollScreen title={t('spending.title')}>
+      <DownloadNotice tripData={tripData} />
       {hasExpenses && <CategoryCard spending={spending} currency={trip.currency} />}
       <BudgetCard tripData={tripData} totalMinor={spending.totalMinor} />
       {hasExpenses ? (

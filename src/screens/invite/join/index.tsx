@@ -12,7 +12,25 @@ import { useJoinTrip } from './hooks/useJoinTrip';
 export function JoinScreen({ navigation, route }: ScreenProps<'Join'>) {
   const { t } = useTranslation();
   const colors = useColors();
-  const joinAction = useJoinTrip(route.params.inviteCode);
+  const joinAction = useJoinTrip(route.params);
+
+  if (route.params.isRejoin && joinAction.errorMessage === undefined) {
+    return (
+      <ScrollScreen exit="close">
+        <EmptyState
+          illustration="invite"
+          title={t('invite.join.rejoinTitle')}
+          message={t('invite.join.codeHint')}
+        >
+          <Button
+            label={t('invite.join.submit')}
+            isPending={joinAction.isPending}
+            onPress={joinAction.run}
+          />
+        </EmptyState>
+      </ScrollScreen>
+    );
+  }
 
   return (
     <ScrollScreen exit="close">

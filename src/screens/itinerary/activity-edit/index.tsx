@@ -5,7 +5,7 @@ import TrashIcon from 'react-native-heroicons/outline/TrashIcon';
 import { Banner } from '@/components/common/Banner';
 import { CATEGORY_GLYPHS } from '@/components/common/CategoryIcon';
 import { IconButton } from '@/components/common/IconButton';
-import { CategoryPicker } from '@/components/forms/CategoryPicker';
+import { CategoryChips } from '@/components/forms/CategoryChips';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { TripSubmitButton } from '@/components/forms/TripSubmitButton';
 import { FormScreen } from '@/components/layout/FormScreen';
@@ -63,7 +63,7 @@ export function ActivityEditScreen({ route }: ScreenProps<'ActivityEdit'>) {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('place')}
       />
-      <CategoryPicker value={category.value} onChange={category.onChange} />
+      <CategoryChips value={category.value} onChange={category.onChange} />
       <DayField control={control} tripData={tripData} />
       <TimeFields control={control} />
       <EndDayFields control={control} tripEndDate={tripData.trip.endDate} />

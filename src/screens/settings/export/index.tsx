@@ -4,7 +4,7 @@ import ArrowDownTrayIcon from 'react-native-heroicons/outline/ArrowDownTrayIcon'
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
-import { SectionLabel } from '@/components/common/SectionLabel';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { FieldError } from '@/components/forms/FieldError';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { ScrollScreen } from '@/components/layout/Screen';
@@ -55,10 +55,10 @@ export function ExportScreen({ route }: ScreenProps<'Export'>) {
         </>
       }
     >
-      <SectionLabel title={t('exporting.scope')} />
+      <SectionHeading title={t('exporting.scope')} />
       <ScopePicker scope={scope} />
       <ExportWarnings scope={scope} />
-      <SectionLabel title={t('exporting.format')} className="mt-1" />
+      <SectionHeading title={t('exporting.format')} className="mt-1" />
       <FormatPicker value={format} onChange={setFormat} />
       <ExportNotes includesProfile={format === 'json' && !scope.selectedTrip} />
     </FormScreen>

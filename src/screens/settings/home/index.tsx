@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { SectionLabel } from '@/components/common/SectionLabel';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { Typography } from '@/components/common/Typography';
 import { HeroScreen } from '@/components/layout/HeroScreen';
 import { useBottomInsets } from '@/hooks/useBottomInsets';
@@ -28,11 +28,11 @@ export function SettingsScreen() {
     >
       <ScrollView>
         <View className="gap-2 p-4" style={{ paddingBottom: floatingInset }}>
-          <SectionLabel title={t('settings.language')} />
+          <SectionHeading title={t('settings.language')} />
           <LanguagePicker />
-          <SectionLabel title={t('settings.theme')} className="mt-2" />
+          <SectionHeading title={t('settings.theme')} className="mt-2" />
           <ThemePicker />
-          <SectionLabel title={t('settings.yourData')} className="mt-2" />
+          <SectionHeading title={t('settings.yourData')} className="mt-2" />
           <DataRows />
         </View>
       </ScrollView>

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 
-import { SectionLabel } from '@/components/common/SectionLabel';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { SkeletonList } from '@/components/common/SkeletonList';
 import { HeroScreen } from '@/components/layout/HeroScreen';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -54,7 +54,7 @@ export function TripListScreen() {
         renderItem={({ item: row }) => (
           <View className="pb-3">
             {row.type === 'heading' && (
-              <SectionLabel title={t(`trips.list.sections.${row.section}`)} />
+              <SectionHeading title={t(`trips.list.sections.${row.section}`)} />
             )}
             {row.type === 'currentTrip' && <CurrentTripCard summary={row.summary} today={today} />}
             {row.type === 'trip' && <TripRow summary={row.summary} />}

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { SectionLabel } from '@/components/common/SectionLabel';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { SkeletonList } from '@/components/common/SkeletonList';
 import { describeRecord } from '@/components/history/describeRecord';
 import { RecordHistory } from '@/components/history/RecordHistory';
@@ -33,7 +33,7 @@ export function RecentChangesScreen({ route }: ScreenProps<'RecentChanges'>) {
         getItemType={(row) => row.type}
         renderItem={({ item: row, index }) =>
           row.type === 'heading' ? (
-            <SectionLabel
+            <SectionHeading
               title={dates.formatRelativeDate(row.date)}
               className={index === 0 ? 'pb-2' : 'pb-2 pt-4'}
             />

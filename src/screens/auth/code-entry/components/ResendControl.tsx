@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
@@ -9,8 +10,6 @@ import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useStores';
 
-const SECOND_MS = 1000;
-
 interface ResendControlProps {
   contact: string;
   resendAt: number;
@@ -21,7 +20,9 @@ export function ResendControl({ contact, resendAt, onResent }: ResendControlProp
   const { t } = useTranslation();
   const { getNow } = useServices();
   const requestCode = useSession((state) => state.requestCode);
-  const remainingSeconds = Math.ceil((resendAt - useNow(SECOND_MS)) / SECOND_MS);
+  const remainingSeconds = Math.ceil(
+    (resendAt - useNow(millisecondsInSecond)) / millisecondsInSecond,
+  );
   const resendAction = useAsyncAction(async () => {
     const { resendDelayMs } = await requestCode(contact);
     onResent(getNow() + resendDelayMs);

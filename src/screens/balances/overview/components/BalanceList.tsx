@@ -14,7 +14,7 @@ import { BalanceGroupRow } from './BalanceGroupRow';
 import { PaymentLinks } from './PaymentLinks';
 import { RequestSheet } from './RequestSheet';
 import { TransferCard } from './TransferCard';
-import { TransferSectionLabel } from './TransferSectionLabel';
+import { TransferSectionHeading } from './TransferSectionHeading';
 import { UpiAppSheet } from './UpiAppSheet';
 
 /** About one screen. A family's row alone is taller than FlashList's default distance. */
@@ -35,7 +35,7 @@ export function BalanceList({ tripData }: { tripData: TripData }) {
       case 'balance':
         return <BalanceGroupRow tripData={tripData} {...row.item} />;
       case 'sectionLabel':
-        return <TransferSectionLabel tripData={tripData} />;
+        return <TransferSectionHeading tripData={tripData} />;
       case 'transfer':
         return (
           <TransferCard

@@ -37,7 +37,7 @@ export function useUpiPayment(trip: Trip) {
     return apps.filter((_app, index) => results[index]);
   }
 
-  /** Both writes precede the link, because the system may kill this app behind the UPI app. */
+  /** Both writes precede the link, because the system may kill this app in the background. */
   async function openApp(app: UpiApp, { transfer, upiPayment }: UpiTransfer) {
     const settlementId = createId();
     const settlement: Settlement = {

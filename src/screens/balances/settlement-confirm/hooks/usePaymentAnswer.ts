@@ -41,7 +41,10 @@ export function usePaymentAnswer({ tripData, settlement, isAwaited }: ReturnedPa
   }
 
   const answerAction = useAsyncAction(async (status: Settlement['status']) => {
-    if (status !== settlement.status) await saveSettlement({ ...settlement, status });
+    // Pending changes nothing, so it cannot undo a cancellation from another phone.
+    if (status !== 'pending' && status !== settlement.status) {
+      await saveSettlement({ ...settlement, status });
+    }
     await clearAwaitedPayment();
 
     if (status === 'confirmed') showConfirmation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { SectionLabel } from '@/components/common/SectionLabel';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { RecordHistory } from '@/components/history/RecordHistory';
 import type { TripData } from '@/domain/tripData';
 
@@ -8,7 +8,7 @@ export function ExpenseHistory({ tripData, expenseId }: { tripData: TripData; ex
   const { t } = useTranslation();
   return (
     <>
-      <SectionLabel title={t('history.title')} />
+      <SectionHeading title={t('history.title')} />
       <RecordHistory tripData={tripData} collection="expenses" recordId={expenseId} />
     </>
   );

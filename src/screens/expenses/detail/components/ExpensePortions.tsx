@@ -6,10 +6,10 @@ import { View, type Role } from 'react-native';
 import { Avatar } from '@/components/common/Avatar';
 import { ListCard } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
-import { SectionLabel } from '@/components/common/SectionLabel';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { Typography } from '@/components/common/Typography';
-import { BASIS_POINTS_PER_PERCENT } from '@/domain/expense-form/money';
 import { formatAmountMinor } from '@/domain/money';
+import { formatPercent } from '@/domain/percent';
 import type { Roster } from '@/domain/roster';
 import type { Expense } from '@/domain/schemas/records';
 import { listPayers, listShares, type Portion } from '@/domain/spending/portions';
@@ -29,7 +29,7 @@ interface PortionRowProps extends PortionListProps {
 function describeWeight(t: TFunction, { splitMode, originalAmount }: Expense, weight?: number) {
   if (weight === undefined) return undefined;
   if (splitMode === 'shares') return t('expenses.detail.shareCount', { count: weight });
-  if (splitMode === 'percent') return `${weight / BASIS_POINTS_PER_PERCENT}%`;
+  if (splitMode === 'percent') return formatPercent(weight);
   return originalAmount ? formatAmountMinor(weight, originalAmount.currency) : undefined;
 }
 
@@ -66,7 +66,7 @@ export function ExpensePayers({ expense, roster }: PortionListProps) {
 
   return (
     <View className="gap-2">
-      <SectionLabel title={t(`expenses.payer.${expense.expenseType}.heading`)} />
+      <SectionHeading title={t(`expenses.payer.${expense.expenseType}.heading`)} />
       <ListCard>
         {payers.map((payer) => (
           <PortionRow key={payer.participantId} expense={expense} roster={roster} portion={payer} />
@@ -80,7 +80,7 @@ export function ExpenseSplit({ expense, roster }: PortionListProps) {
   const { t } = useTranslation();
   return (
     <View className="gap-2">
-      <SectionLabel title={t(`expenses.detail.split.${expense.splitMode}`)} />
+      <SectionHeading title={t(`expenses.detail.split.${expense.splitMode}`)} />
       <ListCard role="list">
         {listShares(expense, roster).map((share) => (
           <PortionRow

@@ -1,5 +1,3 @@
-import type { PropsWithChildren } from 'react';
-
 import { Avatar } from '@/components/common/Avatar';
 import { ChoiceSheet } from '@/components/overlays/ChoiceSheet';
 import type { SheetControls } from '@/components/overlays/Sheet';
@@ -14,11 +12,7 @@ interface ParticipantSheetProps extends SheetControls {
   onSelect: (participantId: string) => void;
 }
 
-export function ParticipantSheet({
-  form,
-  participantIds,
-  ...sheetProps
-}: PropsWithChildren<ParticipantSheetProps>) {
+export function ParticipantSheet({ form, participantIds, ...sheetProps }: ParticipantSheetProps) {
   const choices = participantIds.map((id) => ({
     value: id,
     label: form.names.getLabel(id),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { suggestShareTexts } from '@/domain/expense-form/initialValues';
+import { suggestShareTexts } from '@/domain/expense-form/participants';
 import { SPLIT_MODES, type SplitMode } from '@/domain/expense-form/values';
 
 import type { ExpenseForm } from '../hooks/useExpenseForm';

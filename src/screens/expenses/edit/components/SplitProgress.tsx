@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Typography } from '@/components/common/Typography';
 import { FieldError } from '@/components/forms/FieldError';
-import { BASIS_POINTS_PER_PERCENT } from '@/domain/expense-form/money';
 import { formatAmountMinor, parseAmountMinor } from '@/domain/money';
+import { formatPercent } from '@/domain/percent';
 
 import type { ExpenseForm } from '../hooks/useExpenseForm';
 
@@ -35,7 +35,7 @@ export function SplitProgress({ form }: { form: ExpenseForm }) {
   const status = getStatus(remaining);
   const formatValue = (value: number) =>
     splitMode === 'percent'
-      ? `${value / BASIS_POINTS_PER_PERCENT}%`
+      ? formatPercent(value)
       : formatAmountMinor(value, currency, { fixedDecimals: true });
 
   return (
@@ -48,7 +48,7 @@ export function SplitProgress({ form }: { form: ExpenseForm }) {
           })}
         </Typography>
         <Typography
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="label"
           weight="semibold"
           color={STATUS_COLORS[status]}

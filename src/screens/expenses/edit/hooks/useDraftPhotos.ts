@@ -1,5 +1,6 @@
 import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
+import unionBy from 'lodash/unionBy';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
 import { usePhotoCapture } from '@/components/receipts/usePhotoCapture';
@@ -25,6 +26,9 @@ export function useDraftPhotos(tripId: string, source: ExpenseSource, values: Ex
   const { receiptStore } = useServices();
   const { receipts, saveReceipts } = useReceipts(tripId, expenseId);
   const [photos, setPhotos] = useState<readonly ReceiptPhoto[]>(draftPhotos ?? receipts);
+  const [initialReceipts] = useState(receipts);
+  // A capture that was started on the detail screen can finish while the form is open.
+  const allPhotos = unionBy(photos, differenceBy(receipts, initialReceipts, 'id'), 'id');
   const isClosedRef = useRef(false);
   const target = useMemo(
     () => ({
@@ -42,7 +46,7 @@ export function useDraftPhotos(tripId: string, source: ExpenseSource, values: Ex
 
   const capture = usePhotoCapture({
     target,
-    photoCount: photos.length,
+    photoCount: allPhotos.length,
     onCapture(addedPhotos) {
       if (isClosedRef.current) removeUnsavedFiles(addedPhotos);
       else setPhotos((current) => [...current, ...addedPhotos]);
@@ -56,16 +60,18 @@ export function useDraftPhotos(tripId: string, source: ExpenseSource, values: Ex
 
   const closeDraft = useEffectEvent(() => {
     isClosedRef.current = true;
-    removeUnsavedFiles(photos);
-    localValues.removeValue(PHOTO_TARGET_KEY).catch(ignoreActionError);
+    // If the session has expired, storage is closed, and the draft keeps its photos for the next one.
+    localValues
+      .removeValue(PHOTO_TARGET_KEY)
+      .then(() => removeUnsavedFiles(photos), ignoreActionError);
   });
   useEffect(() => () => closeDraft(), []);
 
   return {
     ...capture,
     photos,
-    isDirty: draftPhotos !== undefined || !isEqual(photos, receipts),
-    savePhotos: () => saveReceipts(photos),
+    isDirty: draftPhotos !== undefined || !isEqual(photos, initialReceipts),
+    savePhotos: () => saveReceipts(allPhotos),
     removePhoto: (photo: ReceiptPhoto) => {
       setPhotos(photos.filter(({ id }) => id !== photo.id));
       removeUnsavedFiles([photo]);

@@ -5,8 +5,8 @@ import {
   buildEditValues,
   buildNewExpenseValues,
   buildRefundValues,
-  listFormParticipantIds,
 } from '@/domain/expense-form/initialValues';
+import { listFormParticipantIds } from '@/domain/expense-form/participants';
 import type { ExpenseFormValues } from '@/domain/expense-form/values';
 import type { ReceiptPhoto } from '@/domain/receipts';
 import type { Revision } from '@/domain/schemas/revisions';

@@ -27,7 +27,7 @@ export function useSaveExpense(form: ExpenseForm, source: ExpenseSource, draftPh
       createdBy: userId,
       createdAt: getNow(),
     };
-    // Untouched inputs keep the stored shares, so a corrected title cannot move a paisa.
+    // Untouched inputs keep the stored shares, so a corrected title changes no shareMinor.
     const record: Expense =
       original && isEqual(moneyInputs, buildEditValues(original).money)
         ? { ...original, ...details }

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import { SectionLabel } from '@/components/common/SectionLabel';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { Typography } from '@/components/common/Typography';
 
 interface DateHeadingProps {
@@ -10,7 +10,7 @@ interface DateHeadingProps {
 
 export const DateHeading = memo(function DateHeading({ title, total }: DateHeadingProps) {
   return (
-    <SectionLabel
+    <SectionHeading
       title={title}
       className="mx-4 pb-2 pt-3.5"
       trailing={

@@ -93,7 +93,12 @@ export function FilterBar({ tripData, filterState }: FilterBarProps) {
       )}
       {isFiltered && (
         <View className="mx-5 flex-row items-center gap-3 border-b border-divider">
-          <Typography aria-live="polite" variant="label" weight="semibold" className="flex-1">
+          <Typography
+            accessibilityLiveRegion="polite"
+            variant="label"
+            weight="semibold"
+            className="flex-1"
+          >
             {t('expenses.filter.result', {
               count: matches.length,
               amount: formatAmountMinor(sumSpending(matches), tripData.trip.currency),

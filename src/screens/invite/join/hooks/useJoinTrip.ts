@@ -6,17 +6,20 @@ import { useAccount, useAccountState } from '@/hooks/useAccount';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useSession } from '@/hooks/useStores';
+import type { RootStackParams } from '@/navigation/routes';
+import { getJoinedTripKey } from '@/storage/inviteKeys';
 
-/** Joins on mount and again when the connection changes, then opens the trip. */
-export function useJoinTrip(inviteCode: string) {
+/** Joins on mount and when the connection changes, then opens the trip. A rejoin awaits a tap. */
+export function useJoinTrip({ inviteCode, isRejoin }: RootStackParams['Join']) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { actions } = useAccount();
+  const { actions, localValues } = useAccount();
   const isOnline = useAccountState((state) => state.isOnline);
   const setPendingInviteCode = useSession((state) => state.setPendingInviteCode);
 
   const joinAction = useAsyncAction(async () => {
     const { tripId, isAlreadyMember } = await actions.joinTrip(inviteCode);
+    await localValues.setValue(getJoinedTripKey(inviteCode), tripId);
     showToast({ message: t(isAlreadyMember ? 'invite.join.alreadyMember' : 'invite.join.joined') });
     if (!navigation.isFocused()) return;
     const hasEntryScreen = navigation.getState().routes.at(-2)?.name === 'InviteEntry';
@@ -25,7 +28,9 @@ export function useJoinTrip(inviteCode: string) {
   }, 'inline');
 
   const startJoin = useEffectEvent(joinAction.run);
-  useEffect(() => startJoin(), [inviteCode, isOnline]);
+  useEffect(() => {
+    if (!isRejoin) startJoin();
+  }, [inviteCode, isRejoin, isOnline]);
 
   // The stored code is cleared only when this screen closes, so a restart resumes the join.
   useEffect(

@@ -5,7 +5,7 @@ import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Typography } from '@/components/common/Typography';
-import { sumExpensesBy } from '@/domain/itinerary/costs';
+import { sumExpensesBy } from '@/domain/spending/sums';
 import { formatAmountMinor } from '@/domain/money';
 import type { TripData } from '@/domain/tripData';
 

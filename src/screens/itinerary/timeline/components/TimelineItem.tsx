@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { SectionLabel } from '@/components/common/SectionLabel';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import type { ItineraryDay } from '@/domain/itinerary/itineraryDays';
 import type { TimelineRow } from '@/domain/itinerary/timelineRows';
 import { formatAmountMinor } from '@/domain/money';
@@ -53,7 +53,7 @@ export function TimelineItem({
     case 'emptyDay':
       return <EmptyDay tripId={trip.id} date={day.date} isEditable={isEditable} />;
     case 'anytimeLabel':
-      return <SectionLabel title={t('itinerary.anytime')} className="px-5 pb-2 pt-0.5" />;
+      return <SectionHeading title={t('itinerary.anytime')} className="px-5 pb-2 pt-0.5" />;
     case 'currentTime':
       return <CurrentTimeMarker {...connectors} time={row.time} />;
     case 'planFooter':

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { getLocalDate, getLocalTime } from '@/domain/dates';
-import { sumExpensesBy } from '@/domain/itinerary/costs';
+import { sumExpensesBy } from '@/domain/spending/sums';
 import { buildItineraryDays } from '@/domain/itinerary/itineraryDays';
 import { buildTimelineRows } from '@/domain/itinerary/timelineRows';
 import type { TripData } from '@/domain/tripData';

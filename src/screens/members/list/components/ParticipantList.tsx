@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import EllipsisVerticalIcon from 'react-native-heroicons/outline/EllipsisVerticalIcon';
 import Animated, { FadeIn, FadeOut, LayoutAnimationConfig } from 'react-native-reanimated';
 
@@ -12,18 +12,16 @@ import { UnsyncedMarker } from '@/components/sync/UnsyncedMarker';
 import { getParticipantStatus } from '@/domain/membership/participants';
 import type { Participant } from '@/domain/roster';
 import type { TripData } from '@/domain/tripData';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { useParticipantDetails } from '../hooks/useParticipantDetails';
-
-/** In a narrower window, relative to the font scale, the badge follows the name. */
-const MIN_BADGE_COLUMN_WINDOW_WIDTH = 375;
 
 interface SharedProps {
   tripData: TripData;
   onOpenMenu: (participantId: string) => void;
 }
 
-function ParticipantRow({
+function RosterRow({
   tripData,
   participant,
   onOpenMenu,
@@ -31,8 +29,7 @@ function ParticipantRow({
   const { t } = useTranslation();
   const { name, title, subtitle, note, isUnsynced } = useParticipantDetails(tripData, participant);
   const status = getParticipantStatus(tripData, participant.id);
-  const { width, fontScale } = useWindowDimensions();
-  const hasBadgeColumn = width / fontScale >= MIN_BADGE_COLUMN_WINDOW_WIDTH;
+  const hasBadgeColumn = !useIsNarrow();
   const badge = status !== 'guest' && (
     <Badge label={t(`members.status.${status}`)} tone={status === 'owner' ? 'accent' : undefined} />
   );
@@ -81,7 +78,7 @@ export function ParticipantList({
       <ListCard>
         {participants.map((participant) => (
           <Animated.View key={participant.id} entering={FadeIn} exiting={FadeOut}>
-            <ParticipantRow participant={participant} {...rowProps} />
+            <RosterRow participant={participant} {...rowProps} />
           </Animated.View>
         ))}
       </ListCard>

@@ -3,7 +3,7 @@ import IdentificationIcon from 'react-native-heroicons/outline/IdentificationIco
 import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 
 import { Button } from '@/components/common/Button';
-import { SectionLabel } from '@/components/common/SectionLabel';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { TextButton } from '@/components/common/TextButton';
 import { Typography } from '@/components/common/Typography';
 import { GuestClaimSheet } from '@/components/membership/GuestClaimSheet';
@@ -41,7 +41,9 @@ export function ParticipantSections({ tripData }: { tripData: TripData }) {
     <>
       <ParticipantList participants={members} {...listProps} />
 
-      {(isEditable || guests.length > 0) && <SectionLabel title={t('members.list.guestsTitle')} />}
+      {(isEditable || guests.length > 0) && (
+        <SectionHeading title={t('members.list.guestsTitle')} />
+      )}
       <ParticipantList participants={guests} {...listProps} />
       {isEditable && (
         <>
@@ -65,7 +67,7 @@ export function ParticipantSections({ tripData }: { tripData: TripData }) {
 
       {pastParticipants.length > 0 && (
         <>
-          <SectionLabel title={t('members.list.pastTitle')} />
+          <SectionHeading title={t('members.list.pastTitle')} />
           <ParticipantList participants={pastParticipants} {...listProps} />
           <SectionHint text={t('members.list.pastHint')} />
         </>

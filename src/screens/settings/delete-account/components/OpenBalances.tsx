@@ -10,7 +10,7 @@ import { Banner } from '@/components/common/Banner';
 import { ListCard } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';
-import { SectionLabel } from '@/components/common/SectionLabel';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { Typography } from '@/components/common/Typography';
 import { formatAmountMinor } from '@/domain/money';
 import type { TripSummary } from '@/domain/tripData';
@@ -47,7 +47,7 @@ export function OpenBalances() {
   }
   return (
     <>
-      <SectionLabel title={t('settings.deletion.balances.title')} />
+      <SectionHeading title={t('settings.deletion.balances.title')} />
       <ListCard>
         {unsettledSummaries.map((summary) => (
           <OpenBalanceRow key={summary.trip.id} summary={summary} />

@@ -4,13 +4,13 @@ import { useConfirm } from '@/components/overlays/ConfirmProvider';
 import { showToast } from '@/components/overlays/toast';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useContactLabel } from '@/hooks/useContactLabel';
-import { useDataRemoval } from '@/hooks/useDataRemoval';
+import { useSession } from '@/hooks/useStores';
 
 export function useAccountDeletion() {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const contact = useContactLabel();
-  const { deleteAccount } = useDataRemoval();
+  const deleteAccount = useSession((state) => state.deleteAccount);
 
   // Both outcomes are toasts, which still appear if the user leaves the screen during the request.
   const deleteAction = useAsyncAction(async () => {

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import ArrowUturnLeftIcon from 'react-native-heroicons/outline/ArrowUturnLeftIcon';
 
 import { Button } from '@/components/common/Button';
-import { SectionLabel } from '@/components/common/SectionLabel';
+import { SectionHeading } from '@/components/common/SectionHeading';
 import { Typography } from '@/components/common/Typography';
 import { describeChangesSince } from '@/components/history/describeChanges';
 import { describeRecord } from '@/components/history/describeRecord';
@@ -49,7 +49,7 @@ export function ReplacedEditSheet({
     >
       {describeChangesSince(context, edit).map(({ label, before, after }, index) => (
         <View key={index} className="gap-1.5">
-          <SectionLabel title={label} />
+          <SectionHeading title={label} />
           <View className="flex-row gap-2">
             <VersionValue label={t('history.replaced.userVersion')} value={before} />
             <VersionValue label={t('history.replaced.currentVersion')} value={after} />

@@ -10,16 +10,20 @@ import { Typography } from '@/components/common/Typography';
 import { countParticipants } from '@/domain/roster';
 import type { TripData } from '@/domain/tripData';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useSheet } from '@/hooks/useSheet';
 import { useTripSubtitle } from '@/hooks/useTripSubtitle';
 
 import { TripMenuSheet } from './TripMenuSheet';
+
+const MAX_LARGE_NAME_LENGTH = 13;
 
 export function TripTitleBar({ tripData }: { tripData: TripData }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const menuSheet = useSheet();
   const { trip, access } = tripData;
+  const isCompact = useIsNarrow() || trip.name.length > MAX_LARGE_NAME_LENGTH;
   const subtitle = useTripSubtitle(trip, countParticipants(tripData));
 
   return (
@@ -34,11 +38,9 @@ export function TripTitleBar({ tripData }: { tripData: TripData }) {
       <View className="flex-1 pr-2">
         <Typography
           role="heading"
-          variant="title"
+          variant={isCompact ? 'heading' : 'title'}
           color="onHeader"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          minimumFontScale={0.75}
+          numberOfLines={2}
         >
           {trip.name}
         </Typography>

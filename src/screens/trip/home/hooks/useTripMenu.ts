@@ -7,7 +7,6 @@ import type { TripData } from '@/domain/tripData';
 import { useAccount } from '@/hooks/useAccount';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useDataRemoval } from '@/hooks/useDataRemoval';
 import { useSheet } from '@/hooks/useSheet';
 
 const STATUS_BY_ACTION = { archiveTrip: 'archived', unarchiveTrip: 'active' } as const;
@@ -18,7 +17,6 @@ export function useTripMenu(tripData: TripData) {
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const { userId, actions } = useAccount();
-  const { removeLocalTrip } = useDataRemoval();
   const leaveSheet = useSheet();
   const deleteSheet = useSheet();
   const tripId = tripData.trip.id;
@@ -43,7 +41,7 @@ export function useTripMenu(tripData: TripData) {
     });
     if (!isConfirmed) return;
     navigation.popToTop();
-    await removeLocalTrip(tripId);
+    await actions.removeLocalTrip(tripId);
     showToast({ message: t('members.removeLocalTrip.done') });
   });
 

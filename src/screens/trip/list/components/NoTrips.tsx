@@ -5,12 +5,14 @@ import PlusIcon from 'react-native-heroicons/outline/PlusIcon';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 export function NoTrips() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrow();
   return (
-    <View className="pt-8">
+    <View className={isNarrow ? 'pt-0' : 'pt-8'}>
       <EmptyState
         illustration="trips"
         title={t('trips.list.empty.title')}

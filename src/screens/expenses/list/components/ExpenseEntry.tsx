@@ -19,7 +19,7 @@ import { describePayers } from '@/i18n/describePayers';
 
 import { ReceiptMarker } from './ReceiptMarker';
 
-interface ExpenseRowProps {
+interface ExpenseEntryProps {
   tripId: string;
   expense: Expense;
   roster: Roster;
@@ -28,14 +28,14 @@ interface ExpenseRowProps {
   isUnsynced: boolean;
 }
 
-export const ExpenseRow = memo(function ExpenseRow({
+export const ExpenseEntry = memo(function ExpenseEntry({
   tripId,
   expense,
   roster,
   isFirst,
   isLast,
   isUnsynced,
-}: ExpenseRowProps) {
+}: ExpenseEntryProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { userId } = useAccount();

@@ -1,6 +1,6 @@
 import { buildExpense } from '@test/factories/records';
 
-import { sumExpensesBy } from './costs';
+import { sumExpensesBy } from './sums';
 
 const EXPENSES = [
   buildExpense({ amountMinor: 1_200_000, activityId: 'paragliding' }),

@@ -4,13 +4,13 @@ import { twMerge } from 'tailwind-merge';
 
 import { Typography } from './Typography';
 
-interface SectionLabelProps {
+interface SectionHeadingProps {
   title: string;
   trailing?: ReactNode;
   className?: string;
 }
 
-export function SectionLabel({ title, trailing, className }: SectionLabelProps) {
+export function SectionHeading({ title, trailing, className }: SectionHeadingProps) {
   return (
     <View className={twMerge('flex-row items-center gap-3 px-1', className)}>
       <Typography role="heading" variant="label" color="foregroundMuted" className="flex-1">

@@ -4,7 +4,7 @@ import type { Expense } from '../schemas/records';
 /** Sums `expenses` in minor units for each value of `field`. Refunds subtract. */
 export function sumExpensesBy(
   expenses: readonly Expense[],
-  field: 'activityId' | 'date',
+  field: 'activityId' | 'category' | 'date',
 ): Map<string, number> {
   const totals = new Map<string, number>();
   for (const expense of expenses) {

@@ -9,13 +9,13 @@ import { CATEGORIES, type Category } from '@/domain/schemas/fields';
 /** How much of the row stays visible before the selected chip. */
 const LEADING_WIDTH = 120;
 
-interface CategoryPickerProps {
+interface CategoryChipsProps {
   value: Category;
   onChange: (category: Category) => void;
 }
 
 /** A row of chips that scrolls through the form's gutter to the screen's edges. */
-export function CategoryPicker({ value, onChange }: CategoryPickerProps) {
+export function CategoryChips({ value, onChange }: CategoryChipsProps) {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
 
