@@ -36,12 +36,15 @@ function createPhoneProject(platform) {
     moduleNameMapper: { '\\.css$': '<rootDir>/test/setup/emptyModule.ts', ...pathAliases },
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${untranspiledPackages.join('|')})`],
+    // No test uses snapshots, and loading the preset's resolver makes Babel transform its own plugins.
+    snapshotResolver: undefined,
     setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.ts'],
   };
 }
 
 module.exports = {
   testTimeout: 120_000,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...nodeProject,

@@ -1,3 +1,4 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -29,14 +30,16 @@ it("reports the value picked in the platform's picker", () => {
   const pickedValue = parseLocalDate('2027-03-14', '09:30');
   render(
     <AppShell locale="en" theme="light">
-      <NativeDateTimePicker
-        isOpen
-        mode="time"
-        title="Start"
-        initialValue={parseLocalDate('2027-03-14')}
-        onPick={onPick}
-        onClose={jest.fn()}
-      />
+      <BottomSheetModalProvider>
+        <NativeDateTimePicker
+          isOpen
+          mode="time"
+          title="Start"
+          initialValue={parseLocalDate('2027-03-14')}
+          onPick={onPick}
+          onClose={jest.fn()}
+        />
+      </BottomSheetModalProvider>
     </AppShell>,
   );
 
