@@ -7,7 +7,7 @@ import { getActiveParticipants } from '../roster';
 import type { Activity, Expense } from '../schemas/records';
 import type { SplitWeight } from '../splits';
 import type { TripData } from '../tripData';
-import type { ExpenseFormValues, MoneyInputs, ParticipantTexts } from './values';
+import type { ExpenseFormValues, ParticipantTexts } from './values';
 
 function formatWeights(
   weights: readonly SplitWeight[],

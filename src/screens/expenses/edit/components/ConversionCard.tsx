@@ -16,7 +16,7 @@ const CONVERSION_MODES = ['rate', 'charged'] as const;
 
 export function ConversionCard({ form }: { form: ExpenseForm }) {
   const { t } = useTranslation();
-  const { currency, conversionMode, rateBaseCurrency } = form.values.money;
+  const { conversionMode, rateBaseCurrency } = form.values.money;
   const { total } = form.evaluation;
   const tripCurrency = form.tripData.trip.currency;
   const quoteCurrency = getQuoteCurrency(form.values.money, tripCurrency);

@@ -33,7 +33,7 @@ export function useVisibleDay(tripId: string, rows: readonly TimelineRow[], toda
       setTopRowIndex(index);
       void listRef.current?.scrollToIndex({ index, animated: false });
     },
-    [rows],
+    [listRef, rows],
   );
 
   return {
