@@ -187,6 +187,7 @@ service cloud.firestore {
         return isOptionalVpa(data.upiVpa)
           && isOptionalId(data.delegateId)
           && isOptionalId(data.linkedUserId)
+          && isParticipantList(data.declinedUserIds, 0)
           && data.deleted is bool;
       }
 
@@ -194,7 +195,7 @@ service cloud.firestore {
       function isValidNewGuest(data) {
         return data.keys().hasOnly([
             'id', 'ownerId', 'displayName', 'upiVpa', 'delegateId', 'linkedUserId', 'deleted',
-            'joinedAt', 'updatedAt', 'syncedAt'
+            'declinedUserIds', 'joinedAt', 'updatedAt', 'syncedAt'
           ])
           && isId(guestId)
           && guestId.matches('guest-.+')
@@ -206,7 +207,8 @@ service cloud.firestore {
 
       function isValidGuestUpdate(data) {
         return changesOnly([
-            'displayName', 'upiVpa', 'delegateId', 'linkedUserId', 'deleted', 'updatedAt', 'syncedAt'
+            'displayName', 'upiVpa', 'delegateId', 'linkedUserId', 'declinedUserIds', 'deleted',
+            'updatedAt', 'syncedAt'
           ])
           && (isUnchanged('displayName') || isText(data.displayName, 60))
           && hasValidGuestFields(data);

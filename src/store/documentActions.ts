@@ -41,7 +41,14 @@ const memberChangesSchema = memberSchema
   .pick({ displayName: true, upiVpa: true, delegateId: true, claimedGuestId: true })
   .partial();
 const guestChangesSchema = guestSchema
-  .pick({ displayName: true, upiVpa: true, delegateId: true, linkedUserId: true, deleted: true })
+  .pick({
+    displayName: true,
+    upiVpa: true,
+    delegateId: true,
+    linkedUserId: true,
+    declinedUserIds: true,
+    deleted: true,
+  })
   .partial();
 
 function pickChangedFields<T extends object>(changes: T, current: NoInfer<T> | undefined) {
@@ -119,6 +126,7 @@ function buildGuest(context: ActionContext, header: TripHeader, id: string, fiel
     upiVpa: null,
     delegateId: null,
     linkedUserId: null,
+    declinedUserIds: [],
     deleted: false,
     ...fields,
     ownerId: context.account.userId,

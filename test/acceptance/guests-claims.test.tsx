@@ -63,6 +63,26 @@ describe('A member who joined after a guest was added', () => {
     expect(server.readRevisions(trip.id, 'expenses').at(-1)?.shares).toHaveLength(4);
   });
 
+  it('sees that the claim was declined', async () => {
+    const { server, trip, gurpreet, guest } = seedLateMember('unconfirmed');
+    server.addGuest(trip.id, { ...guest, declinedUserIds: [gurpreet.id] });
+
+    await launchMembers(server, gurpreet);
+
+    expect(screen.getByText('Rohan says that “Guru” is someone else')).toBeOnTheScreen();
+  });
+
+  it('shares a new expense with the guest after a decline', async () => {
+    const { server, trip, gurpreet, guest } = seedLateMember('unconfirmed');
+    server.addGuest(trip.id, { ...guest, declinedUserIds: [gurpreet.id] });
+    await launchTripHome(server, gurpreet);
+    await pressControl('tab', 'Expenses');
+
+    await addExpense('Chai', '500');
+
+    expect(server.readRevisions(trip.id, 'expenses').at(-1)?.shares).toHaveLength(5);
+  });
+
   it('is flagged to the reviewer for an expense that counts both names', async () => {
     const { server, trip, gurpreet, guest, rohan } = seedLateMember('unconfirmed');
     server.addRevisions(trip.id, {

@@ -72,6 +72,7 @@ export function buildGuest(overrides: Partial<Guest> = {}): Guest {
     ownerId: 'user-a',
     delegateId: null,
     linkedUserId: null,
+    declinedUserIds: [],
     deleted: false,
     joinedAt: 1_000,
     updatedAt: 1,

@@ -29,6 +29,7 @@ const INVALID_FIELD_CASES: FieldCase[] = [
   ['a malformed UPI ID', { upiVpa: 'dadi' }],
   ['a malformed delegateId', { delegateId: '' }],
   ['a malformed linkedUserId', { linkedUserId: 7 }],
+  ['declinedUserIds that is not a list', { declinedUserIds: 'owner' }],
   ['a deleted flag that is not boolean', { deleted: 'yes' }],
   ['a negative joinedAt', { joinedAt: -1 }],
   ...INVALID_TIMESTAMP_CASES,
@@ -112,6 +113,7 @@ describe.each([
   { upiVpa: 'other@bank' },
   { delegateId: 'owner' },
   { linkedUserId: 'owner' },
+  { declinedUserIds: ['owner'] },
   { deleted: true },
 ])("updating the member's guest with %j", (changes) => {
   it.each(allowOnly(['member']))('is %s for %s', async (expected, actor) => {

@@ -1,10 +1,11 @@
+import union from 'lodash/union';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '@/components/overlays/ConfirmProvider';
 import { showToast } from '@/components/overlays/toast';
 import { getDelegateId } from '@/domain/membership/delegates';
 import {
-  getClaimId,
+  isClaimDeclined,
   listClaimsToReview,
   shouldSuggestClaim,
   type GuestClaim,
@@ -19,10 +20,7 @@ import { createLocalValueKey } from '@/storage/localValueStorage';
 
 import { getGuestName } from './getGuestName';
 
-/**
- * The user's open questions about guest claims, and press handlers for both sides of a claim. A
- * decline is stored on this phone only, because the claim is on the other member's document.
- */
+/** The user's open questions about guest claims, and press handlers for both sides of a claim. */
 export function useGuestClaims(tripData: TripData) {
   const { t } = useTranslation();
   const confirm = useConfirm();
@@ -31,17 +29,18 @@ export function useGuestClaims(tripData: TripData) {
   const tripId = tripData.trip.id;
   const isEditable = tripData.access === 'active';
   const dismissalKey = createLocalValueKey<boolean>('isClaimSuggestionDismissed', tripId);
-  const declinedIdsKey = createLocalValueKey<string[]>('declinedClaimIds', tripId);
   const isSuggestionDismissed = useLocalValue(dismissalKey) ?? false;
-  const declinedClaimIds = useLocalValue(declinedIdsKey) ?? [];
   const claimsToReview = isEditable ? listClaimsToReview(tripData, userId) : [];
 
   function dismissSuggestion() {
     return localValues.setValue(dismissalKey, true);
   }
 
-  function storeDecline(claim: GuestClaim) {
-    return localValues.updateValue(declinedIdsKey, (ids = []) => [...ids, getClaimId(claim)]);
+  function storeDecline({ member, guest }: GuestClaim) {
+    return actions.saveGuest(tripId, guest.id, {
+      linkedUserId: null,
+      declinedUserIds: union(guest.declinedUserIds, [member.userId]),
+    });
   }
 
   /** The guest's delegate carries over only with consent, since a delegate receives payments. */
@@ -67,10 +66,10 @@ export function useGuestClaims(tripData: TripData) {
     await actions.updateOwnMember(tripId, { claimedGuestId: guest.id, delegateId });
     await dismissSuggestion();
     const isConfirmed = isOwnGuest || guest.linkedUserId === userId;
+    const status = guest.declinedUserIds.includes(userId) ? 'declined' : 'sent';
+    const names = { name: getName(guest.ownerId), guestName: getGuestName(t, guest) };
     showToast({
-      message: isConfirmed
-        ? t('members.link.done')
-        : t('members.claim.sent', { name: getName(guest.ownerId) }),
+      message: isConfirmed ? t('members.link.done') : t(`members.claim.${status}`, names),
     });
   }
 
@@ -103,7 +102,6 @@ export function useGuestClaims(tripData: TripData) {
     } else {
       // The member's claim remains, and would otherwise be offered for review at once.
       await storeDecline(claim);
-      await actions.saveGuest(tripId, claim.guest.id, { linkedUserId: null });
     }
     showToast({ message: t('members.unlink.done', { guestName }) });
   }
@@ -111,7 +109,7 @@ export function useGuestClaims(tripData: TripData) {
   return {
     isClaimSuggested: isEditable && shouldSuggestClaim(tripData, userId),
     isSuggestionDismissed,
-    unansweredClaim: claimsToReview.find((claim) => !declinedClaimIds.includes(getClaimId(claim))),
+    unansweredClaim: claimsToReview.find((claim) => !isClaimDeclined(claim)),
     dismissSuggestion: useAsyncAction(dismissSuggestion).run,
     claimGuest: useAsyncAction(claimGuest).run,
     withdrawClaim: useAsyncAction(withdrawClaim).run,

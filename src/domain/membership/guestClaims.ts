@@ -47,14 +47,17 @@ export function shouldSuggestClaim(documents: ParticipantDocuments, userId: stri
   );
 }
 
-/** Includes `member.updatedAt`, so that a claim which is withdrawn and made again has a new id. */
-export function getClaimId({ member, guest }: GuestClaim): string {
-  return `${member.userId}/${guest.id}/${member.updatedAt}`;
+/** A declined claim stays on the member's document, so the guest's owner can still confirm it. */
+export function isClaimDeclined({ member, guest, isConfirmed }: GuestClaim): boolean {
+  return !isConfirmed && guest.declinedUserIds.includes(member.userId);
 }
 
-/** Lists the guests whom a member says they are, whether or not that is confirmed. */
+/** Lists the guests whom a member says they are, unless the claim was declined. */
 export function listClaimedGuestIds(documents: ParticipantDocuments): string[] {
-  return documents.members.flatMap(({ userId }) => findClaim(documents, userId)?.guest.id ?? []);
+  return documents.members
+    .flatMap(({ userId }) => findClaim(documents, userId) ?? [])
+    .filter((claim) => !isClaimDeclined(claim))
+    .map(({ guest }) => guest.id);
 }
 
 /** Counts the expenses in which the member and the guest of `claim` each have a share. */

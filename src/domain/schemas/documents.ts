@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { countDays } from '../dates';
-import { MAX_TRIP_DAY_COUNT, MAX_TRIP_NAME_LENGTH } from '../limits';
+import { MAX_SHARE_COUNT, MAX_TRIP_DAY_COUNT, MAX_TRIP_NAME_LENGTH } from '../limits';
 import {
   amountMinorSchema,
   COVER_IDS,
@@ -88,6 +88,8 @@ export const guestSchema = z.object({
   ...participantShape,
   ownerId: idSchema,
   linkedUserId: idSchema.nullable(),
+  /** The members whose claim to be this guest the owner has declined. */
+  declinedUserIds: z.array(idSchema).max(MAX_SHARE_COUNT),
   deleted: z.boolean(),
 });
 
@@ -104,5 +106,8 @@ export type MemberChanges = Partial<
   Pick<Member, 'displayName' | 'upiVpa' | 'delegateId' | 'claimedGuestId'>
 >;
 export type GuestChanges = Partial<
-  Pick<Guest, 'displayName' | 'upiVpa' | 'delegateId' | 'linkedUserId' | 'deleted'>
+  Pick<
+    Guest,
+    'displayName' | 'upiVpa' | 'delegateId' | 'linkedUserId' | 'declinedUserIds' | 'deleted'
+  >
 >;

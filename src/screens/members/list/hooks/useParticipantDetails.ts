@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getGuestName } from '@/components/membership/getGuestName';
-import { findClaim } from '@/domain/membership/guestClaims';
+import { findClaim, isClaimDeclined } from '@/domain/membership/guestClaims';
 import type { Participant } from '@/domain/roster';
 import type { TripData } from '@/domain/tripData';
 import { useAccountState } from '@/hooks/useAccount';
@@ -42,8 +42,9 @@ export function useParticipantDetails(tripData: TripData, participant: Participa
     if (!claim) return undefined;
     const guestName = getGuestName(t, claim.guest);
     if (claim.isConfirmed) return t('members.link.note', { guestName });
+    const status = isClaimDeclined(claim) ? 'declined' : 'waiting';
     return isUser(id)
-      ? t('members.claim.waiting', { name: getName(claim.guest.ownerId), guestName })
+      ? t(`members.claim.${status}`, { name: getName(claim.guest.ownerId), guestName })
       : t('members.claim.unconfirmed', { guestName });
   }
 
