@@ -21,7 +21,7 @@ export type ScreenFrameProps = PropsWithChildren<{
   actions?: ReactNode;
 }>;
 
-/** A title bar above content that does its own scrolling, such as a FlashList. */
+/** A title bar above content that does its own scrolling, such as a `VirtualList`. */
 export function Screen({ title, exit = 'back', actions, children }: ScreenFrameProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();

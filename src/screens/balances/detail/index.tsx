@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { Screen } from '@/components/layout/Screen';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { getUnavailableReason } from '@/domain/settling/availability';
 import { useBottomInsets } from '@/hooks/useBottomInsets';
 import { useTrip } from '@/hooks/useTrip';
@@ -28,7 +28,7 @@ export function BalanceDetailScreen({ route }: ScreenProps<'BalanceDetail'>) {
       {unavailableReason ? (
         <BalancesUnavailable reason={unavailableReason} />
       ) : (
-        <FlashList
+        <VirtualList
           data={lines}
           keyExtractor={({ source }) => source.record.id}
           getItemType={({ source }) => source.type}

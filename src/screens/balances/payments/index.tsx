@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
 import { AddButton } from '@/components/common/AddButton';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/layout/Screen';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { getUnavailableReason } from '@/domain/settling/availability';
 import { useBottomInsets } from '@/hooks/useBottomInsets';
@@ -35,7 +35,7 @@ export function PaymentsScreen({ navigation, route }: ScreenProps<'Payments'>) {
   return (
     <Screen title={t('payments.title')}>
       <SyncBanner className="mx-4 mb-3" />
-      <FlashList
+      <VirtualList
         data={settlements}
         keyExtractor={(settlement) => settlement.id}
         renderItem={({ item: settlement }) => (

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AddButton } from '@/components/common/AddButton';
 import { EmptyState } from '@/components/common/EmptyState';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { formatAmountMinor } from '@/domain/money';
 import { buildExpenseListRows, type ExpenseListRow } from '@/domain/spending/listRows';
 import type { TripData } from '@/domain/tripData';
@@ -42,7 +42,7 @@ export function ExpensesSegment({ tripData }: { tripData: TripData }) {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={rows}
         keyExtractor={(row) => row.key}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AddButton } from '@/components/common/AddButton';
+import { VirtualList } from '@/components/layout/VirtualList';
 import type { ItineraryDay } from '@/domain/itinerary/itineraryDays';
 import type { TripData } from '@/domain/tripData';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -33,7 +33,7 @@ export function ItinerarySegment({ tripData }: { tripData: TripData }) {
       <DayStrip days={days} selectedDate={visibleDate} today={today} onSelect={scrollToDate} />
       <View className="flex-1" onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}>
         {/* maintainVisibleContentPosition stays on: a change to an earlier day must not move the visible one. */}
-        <FlashList
+        <VirtualList
           {...listProps}
           data={rows}
           keyExtractor={(row) => row.key}

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { SkeletonList } from '@/components/common/SkeletonList';
 import { HeroScreen } from '@/components/layout/HeroScreen';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import type { TripSummary } from '@/domain/tripData';
 import { listSectionTrips, TRIP_SECTIONS, type TripSection } from '@/domain/tripList';
@@ -47,7 +47,7 @@ export function TripListScreen() {
   return (
     <HeroScreen header={<TripListHeader summaries={summaries} />}>
       <SyncBanner className="mx-4 mt-4" />
-      <FlashList
+      <VirtualList
         data={buildRows(summaries, today)}
         keyExtractor={(row) => (row.type === 'heading' ? row.section : row.summary.trip.id)}
         getItemType={(row) => row.type}

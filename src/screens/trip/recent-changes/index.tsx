@@ -1,5 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
-
 import { EmptyState } from '@/components/common/EmptyState';
 import { SectionHeading } from '@/components/common/SectionHeading';
 import { SkeletonList } from '@/components/common/SkeletonList';
@@ -7,6 +5,7 @@ import { describeRecord } from '@/components/history/describeRecord';
 import { RecordHistory } from '@/components/history/RecordHistory';
 import { useHistoryContext } from '@/components/history/useHistoryContext';
 import { Screen } from '@/components/layout/Screen';
+import { VirtualList } from '@/components/layout/VirtualList';
 import { Sheet } from '@/components/overlays/Sheet';
 import { DownloadNotice } from '@/components/sync/DownloadNotice';
 import { selectVersion } from '@/domain/history/entries';
@@ -27,7 +26,7 @@ export function RecentChangesScreen({ route }: ScreenProps<'RecentChanges'>) {
   return (
     <Screen title={t('history.recent.title')}>
       <DownloadNotice tripData={tripData} className="mx-4 mb-3" />
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={(row) => (row.type === 'heading' ? row.date : row.entry.revision.revisionId)}
         getItemType={(row) => row.type}

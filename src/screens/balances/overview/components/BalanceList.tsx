@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 
+import { VirtualList } from '@/components/layout/VirtualList';
 import type { TripData } from '@/domain/tripData';
 import { useBottomInsets } from '@/hooks/useBottomInsets';
 import { useSheet } from '@/hooks/useSheet';
@@ -51,7 +51,7 @@ export function BalanceList({ tripData }: { tripData: TripData }) {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         // A new key resets the scroll offset, which brings `AllSettled` into view.
         key={String(isSettled)}
         data={rows}
