@@ -8,5 +8,7 @@ import { useDateFormatter } from './useDateFormatter';
 export function useTripSubtitle(dateRange: DateRange, participantCount: number): string {
   const { t } = useTranslation();
   const { formatDateRange } = useDateFormatter();
-  return `${formatDateRange(dateRange)} · ${t('common.peopleCount', { count: participantCount })}`;
+  // A no-break space keeps the count on the same line as its noun.
+  const peopleText = t('common.peopleCount', { count: participantCount }).replace(' ', '\u00A0');
+  return `${formatDateRange(dateRange)} · ${peopleText}`;
 }

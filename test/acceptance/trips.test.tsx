@@ -1,12 +1,13 @@
 import { RefreshControl } from 'react-native';
 
+import { createFakeServices } from '@test/fakes/fakeServices';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildExpense, buildRevision } from '@test/factories/records';
 import { FakeServer } from '@test/fakes/fakeServer';
 
 import { enterText, pressButton } from './support/actions';
-import { applyEvent, launchSignedIn, seedTrip } from './support/app';
+import { advanceTime, applyEvent, launchApp, launchSignedIn, seedTrip } from './support/app';
 
 async function launchWithoutTrips() {
   const server = new FakeServer();
@@ -24,6 +25,21 @@ describe('Trip list', () => {
     await launchWithoutTrips();
 
     expect(screen.getByRole('button', { name: 'Create your first trip' })).toBeOnTheScreen();
+  });
+
+  it('offers a retry when the first download times out', async () => {
+    const server = new FakeServer();
+    const { phoneOrEmail } = server.addUser();
+    const services = createFakeServices(server);
+    services.backend.setListenersPaused(true);
+    await launchApp(services);
+    await enterText('Phone number or e-mail', phoneOrEmail);
+    await pressButton('Send code');
+    await enterText('Sign-in code', server.readLatestCode(phoneOrEmail));
+
+    await advanceTime(15_000);
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 
   it('updates the balance on pull-to-refresh', async () => {

@@ -76,4 +76,7 @@ test('loading', async ({ openPhone, appLocale, t }) => {
   await page.route(/Firestore\/Listen/, () => undefined);
   await signIn(page, phoneOrEmail, t);
   await captureScreen(page, 'start-loading');
+
+  await getButton(page, t('common.retry')).waitFor();
+  await captureScreen(page, 'start-loading-timeout');
 });

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { SkeletonList } from '@/components/common/SkeletonList';
 import { HeroScreen } from '@/components/layout/HeroScreen';
+import { DownloadSkeleton } from '@/components/sync/DownloadSkeleton';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { useIsDownloading } from '@/hooks/useIsDownloading';
 import { useTrip } from '@/hooks/useTrip';
@@ -50,7 +50,13 @@ export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>) {
       <TripNotices tripData={tripData} />
       <GuestClaimPrompts tripData={tripData} />
       <View className="flex-1">
-        {isDownloading ? <SkeletonList className="m-4" /> : <Segment tripData={tripData} />}
+        {isDownloading ? (
+          <ScrollView contentContainerClassName="p-4">
+            <DownloadSkeleton />
+          </ScrollView>
+        ) : (
+          <Segment tripData={tripData} />
+        )}
       </View>
     </HeroScreen>
   );

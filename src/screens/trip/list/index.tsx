@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 
 import { SectionHeading } from '@/components/common/SectionHeading';
-import { SkeletonList } from '@/components/common/SkeletonList';
 import { HeroScreen } from '@/components/layout/HeroScreen';
 import { VirtualList } from '@/components/layout/VirtualList';
+import { DownloadSkeleton } from '@/components/sync/DownloadSkeleton';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import type { TripSummary } from '@/domain/tripData';
 import { listSectionTrips, TRIP_SECTIONS, type TripSection } from '@/domain/tripList';
@@ -60,7 +60,7 @@ export function TripListScreen() {
             {row.type === 'trip' && <TripRow summary={row.summary} />}
           </View>
         )}
-        ListEmptyComponent={isLoading ? <SkeletonList /> : <NoTrips />}
+        ListEmptyComponent={isLoading ? <DownloadSkeleton /> : <NoTrips />}
         refreshControl={
           <RefreshControl
             refreshing={refreshAction.isPending}

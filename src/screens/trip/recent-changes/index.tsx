@@ -1,6 +1,5 @@
 import { EmptyState } from '@/components/common/EmptyState';
 import { SectionHeading } from '@/components/common/SectionHeading';
-import { SkeletonList } from '@/components/common/SkeletonList';
 import { describeRecord } from '@/components/history/describeRecord';
 import { RecordHistory } from '@/components/history/RecordHistory';
 import { useHistoryContext } from '@/components/history/useHistoryContext';
@@ -8,6 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { VirtualList } from '@/components/layout/VirtualList';
 import { Sheet } from '@/components/overlays/Sheet';
 import { DownloadNotice } from '@/components/sync/DownloadNotice';
+import { DownloadSkeleton } from '@/components/sync/DownloadSkeleton';
 import { selectVersion } from '@/domain/history/entries';
 import { useBottomInsets } from '@/hooks/useBottomInsets';
 import { useTrip } from '@/hooks/useTrip';
@@ -42,7 +42,7 @@ export function RecentChangesScreen({ route }: ScreenProps<'RecentChanges'>) {
         }
         ListEmptyComponent={
           isDownloading ? (
-            <SkeletonList />
+            <DownloadSkeleton />
           ) : (
             <EmptyState
               illustration="history"

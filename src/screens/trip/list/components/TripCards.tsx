@@ -11,6 +11,7 @@ import { countDays } from '@/domain/dates';
 import { formatAmountMinor } from '@/domain/money';
 import type { TripSummary } from '@/domain/tripData';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useTripSubtitle } from '@/hooks/useTripSubtitle';
 import type { TextVariant } from '@/theme/typography';
 
@@ -43,12 +44,16 @@ export function CurrentTripCard({ summary, today }: { summary: TripSummary; toda
 
 export function TripRow({ summary }: { summary: TripSummary }) {
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrow();
   return (
     <PressableScale
       onPress={() => navigation.navigate('TripHome', { tripId: summary.trip.id })}
       className="flex-row items-center gap-3 rounded-3xl border border-divider bg-surface p-2.5 pr-4"
     >
-      <TripCover coverId={summary.trip.coverId} className="h-16 w-16 rounded-2xl" />
+      <TripCover
+        coverId={summary.trip.coverId}
+        className={isNarrow ? 'h-11 w-11 rounded-xl' : 'h-16 w-16 rounded-2xl'}
+      />
       <View className="flex-1">
         <TripOverview summary={summary} nameVariant="body" />
       </View>
