@@ -1,9 +1,14 @@
 import { showDialog } from './showDialog';
 
+/** In a browser, AppState reports this event as a return to the foreground. */
+function reportForeground(): void {
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
 /** Shows what a UPI app would prefill from `link`. It moves no money. */
-export async function showUpiApp(link: string): Promise<void> {
+export function showUpiApp(link: string): Promise<void> {
   const { searchParams } = new URL(link);
-  await showDialog(
+  return showDialog(
     'UPI app',
     [
       `Paying ${searchParams.get('pn')}`,
@@ -11,7 +16,5 @@ export async function showUpiApp(link: string): Promise<void> {
       `Amount: ₹${searchParams.get('am')}`,
       `Note: ${searchParams.get('tn')}`,
     ].join('\n'),
-  );
-  // In a browser, AppState reports this event as a return to the foreground.
-  document.dispatchEvent(new Event('visibilitychange'));
+  ).then(reportForeground);
 }

@@ -6,10 +6,10 @@ import { ListCard } from './Card';
 
 const ROW_COUNT = 5;
 
-export function SkeletonList({ className }: { className?: string }) {
+export function SkeletonList() {
   const { t } = useTranslation();
   return (
-    <ListCard accessible role="progressbar" aria-label={t('common.loading')} className={className}>
+    <ListCard accessible role="progressbar" aria-label={t('common.loading')}>
       {range(ROW_COUNT).map((rowIndex) => (
         <View key={rowIndex} className="flex-row items-center gap-3 py-3">
           <View className="h-11 w-11 rounded-full bg-surface-inset" />

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import BoltIcon from 'react-native-heroicons/outline/BoltIcon';
 import UserIcon from 'react-native-heroicons/outline/UserIcon';
 
 import { FormTextField } from '@/components/forms/FormTextField';
+import { VpaField } from '@/components/forms/VpaField';
 
 import type { useProfileForm } from './useProfileForm';
 
@@ -27,17 +27,10 @@ export function ProfileFields({ form, onSubmit }: ProfileFieldsProps) {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('upiVpa')}
       />
-      <FormTextField
+      <VpaField
         control={form.control}
         name="upiVpa"
-        label={t('auth.profile.vpaLabel')}
-        placeholder={t('auth.profile.vpaPlaceholder')}
         hint={t('auth.profile.vpaHint')}
-        icon={BoltIcon}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="done"
         onSubmitEditing={() => onSubmit()}
       />
     </>

@@ -5,9 +5,9 @@ import UserPlusIcon from 'react-native-heroicons/outline/UserPlusIcon';
 import { Banner } from '@/components/common/Banner';
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
-import { SkeletonList } from '@/components/common/SkeletonList';
 import { ScrollScreen } from '@/components/layout/Screen';
 import { ClaimReviewPrompt } from '@/components/membership/ClaimReviewPrompt';
+import { DownloadSkeleton } from '@/components/sync/DownloadSkeleton';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { useAccountState } from '@/hooks/useAccount';
 import { useTrip } from '@/hooks/useTrip';
@@ -42,7 +42,7 @@ export function MembersScreen({ navigation, route }: ScreenProps<'Members'>) {
         <Banner tone="other" icon={LockClosedIcon} message={t(`sync.notices.${access}`)} />
       )}
       <ClaimReviewPrompt tripData={tripData} />
-      {isAwaitingMembers && isOnline && <SkeletonList />}
+      {isAwaitingMembers && isOnline && <DownloadSkeleton />}
       {isAwaitingMembers && !isOnline && (
         <EmptyState
           illustration="problem"

@@ -1,9 +1,9 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import BoltIcon from 'react-native-heroicons/outline/BoltIcon';
 import UserIcon from 'react-native-heroicons/outline/UserIcon';
 
 import { FormTextField } from '@/components/forms/FormTextField';
+import { VpaField } from '@/components/forms/VpaField';
 import type { TripData } from '@/domain/tripData';
 
 import type { useGuestForm } from '../hooks/useGuestForm';
@@ -33,18 +33,10 @@ export function GuestFields({ tripData, guestForm }: GuestFieldsProps) {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('upiVpa')}
       />
-      <FormTextField
+      <VpaField
         control={form.control}
         name="upiVpa"
-        label={t('auth.profile.vpaLabel')}
-        placeholder={t('auth.profile.vpaPlaceholder')}
         hint={t('members.guest.vpaHint')}
-        icon={BoltIcon}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
         onSubmitEditing={submitAndExit}
       />
       <Controller
