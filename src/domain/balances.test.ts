@@ -1,34 +1,14 @@
 import fc from 'fast-check';
 import sum from 'lodash/sum';
 
-import { buildExpense, buildSettlement } from '@test/factories/records';
+import { createExpenseArbitrary, createSettlementArbitrary } from '@test/factories/arbitraries';
+import { buildCoPayer, buildExpense, buildSettlement } from '@test/factories/records';
 
 import { computeNetBalances, suggestTransfers } from './balances';
 
 const USER_IDS = ['user-a', 'user-b', 'user-c', 'user-d', 'user-e', 'user-f'];
-const userIdArbitrary = fc.constantFrom(...USER_IDS);
-const amountArbitrary = fc.integer({ min: 100, max: 1_000_000_000 });
-const coPayerArbitrary = fc.record({
-  userId: userIdArbitrary,
-  paidMinor: fc.integer({ min: 1, max: 50 }),
-  originalPaidMinor: fc.constant(null),
-});
-const expensesArbitrary = fc.array(
-  fc
-    .record({
-      amountMinor: amountArbitrary,
-      expenseType: fc.constantFrom('purchase', 'refund'),
-      payerId: userIdArbitrary,
-      coPayers: fc.array(coPayerArbitrary, { maxLength: 2 }),
-      participantIds: fc.subarray(USER_IDS, { minLength: 1 }),
-    })
-    .map(buildExpense),
-);
-const settlementsArbitrary = fc.array(
-  fc
-    .record({ fromId: userIdArbitrary, toId: userIdArbitrary, amountMinor: amountArbitrary })
-    .map(buildSettlement),
-);
+const expensesArbitrary = fc.array(createExpenseArbitrary(USER_IDS));
+const settlementsArbitrary = fc.array(createSettlementArbitrary(USER_IDS));
 
 describe('computeNetBalances', () => {
   it('credits the payer and debits each share', () => {
@@ -42,7 +22,7 @@ describe('computeNetBalances', () => {
   });
 
   it('credits each co-payer and leaves the remainder to the payer', () => {
-    const coPayers = [{ userId: 'user-b', paidMinor: 40_000, originalPaidMinor: null }];
+    const coPayers = [buildCoPayer('user-b', 40_000)];
 
     const netBalances = computeNetBalances([buildExpense({ coPayers })], []);
 

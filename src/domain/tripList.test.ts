@@ -1,24 +1,12 @@
 import { buildTrip } from '@test/factories/documents';
+import { buildTripSummary } from '@test/factories/tripSummary';
 
-import type { Trip } from './schemas/documents';
-import type { TripSummary } from './tripData';
 import { listSectionTrips, sumOpenBalances } from './tripList';
 
-function buildSummary(trip: Partial<Trip>, overrides: Partial<TripSummary> = {}): TripSummary {
-  return {
-    trip: buildTrip(trip),
-    access: 'active',
-    participantCount: 2,
-    expenseCount: 1,
-    netMinor: 0,
-    hasDelegate: false,
-    upcomingActivities: [],
-    ...overrides,
-  };
-}
-
 describe('listSectionTrips', () => {
-  const summary = buildSummary({ startDate: '2027-03-12', endDate: '2027-03-18' });
+  const summary = buildTripSummary({
+    trip: buildTrip({ startDate: '2027-03-12', endDate: '2027-03-18' }),
+  });
 
   it.each([
     ['2027-03-11', 'upcoming'],
@@ -39,16 +27,16 @@ describe('listSectionTrips', () => {
 describe('sumOpenBalances', () => {
   it('keeps one total per currency', () => {
     const summaries = [
-      buildSummary({ currency: 'INR' }, { netMinor: -100 }),
-      buildSummary({ currency: 'INR' }, { netMinor: -250 }),
-      buildSummary({ currency: 'JPY' }, { netMinor: -7 }),
+      buildTripSummary({ trip: buildTrip({ currency: 'INR' }), netMinor: -100 }),
+      buildTripSummary({ trip: buildTrip({ currency: 'INR' }), netMinor: -250 }),
+      buildTripSummary({ trip: buildTrip({ currency: 'JPY' }), netMinor: -7 }),
     ];
 
     expect(Object.fromEntries(sumOpenBalances(summaries, 'debt'))).toEqual({ INR: 350, JPY: 7 });
   });
 
   it('does not offset a debt in one trip against a credit in another', () => {
-    const summaries = [buildSummary({}, { netMinor: -100 }), buildSummary({}, { netMinor: 900 })];
+    const summaries = [buildTripSummary({ netMinor: -100 }), buildTripSummary({ netMinor: 900 })];
 
     expect(sumOpenBalances(summaries, 'credit').get('INR')).toBe(900);
   });

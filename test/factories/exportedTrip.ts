@@ -1,9 +1,10 @@
 import { buildRoster } from '@/domain/roster';
 import type { Expense, Settlement } from '@/domain/schemas/records';
 import { computeTripBalances } from '@/domain/tripBalances';
-import type { RevisionLists, TripData } from '@/domain/tripData';
+import type { TripData } from '@/domain/tripData';
 
 import { buildMember, buildTrip } from './documents';
+import { buildRevisionLists } from './history';
 import { buildRevision } from './records';
 
 export interface ExportedTripOverrides extends Partial<Omit<TripData, 'roster' | 'balances'>> {
@@ -11,13 +12,7 @@ export interface ExportedTripOverrides extends Partial<Omit<TripData, 'roster' |
   settlements?: readonly Settlement[];
 }
 
-export const EMPTY_REVISION_LISTS: RevisionLists = {
-  days: [],
-  activities: [],
-  expenses: [],
-  settlements: [],
-  receiptCounts: [],
-};
+export const EMPTY_REVISION_LISTS = buildRevisionLists({});
 
 /** Builds a loaded trip. Its members are Asha, Rohan and Mitali unless overridden. */
 export function buildExportedTrip({

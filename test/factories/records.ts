@@ -4,6 +4,8 @@ import type { Activity, Expense, Settlement } from '@/domain/schemas/records';
 import { SCHEMA_VERSION, type RevisionMetadata } from '@/domain/schemas/revisions';
 import { splitEvenly } from '@/domain/splits';
 
+type OriginalAmount = NonNullable<Expense['originalAmount']>;
+
 interface ExpenseOverrides extends Partial<Expense> {
   /** Splits the amount evenly among these ids unless `shares` is given. */
   participantIds?: readonly string[];
@@ -29,6 +31,22 @@ export function buildExpense({ participantIds, ...overrides }: ExpenseOverrides 
     activityId: null,
     createdBy: payerId,
     createdAt: 1,
+    ...overrides,
+  };
+}
+
+/** A co-payer of an expense in the trip's currency. */
+export function buildCoPayer(userId: string, paidMinor: number): Expense['coPayers'][number] {
+  return { userId, paidMinor, originalPaidMinor: null };
+}
+
+/** NPR 1,440 at 1.6 to the rupee, which converts to the default amount of `buildExpense`. */
+export function buildOriginalAmount(overrides: Partial<OriginalAmount> = {}): OriginalAmount {
+  return {
+    currency: 'NPR',
+    amountMinor: 144_000,
+    exchangeRate: '1.6',
+    rateBaseCurrency: 'INR',
     ...overrides,
   };
 }

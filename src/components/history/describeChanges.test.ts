@@ -8,7 +8,9 @@ import { buildGuest, buildMember, buildTrip } from '@test/factories/documents';
 import { buildEdit } from '@test/factories/history';
 import {
   buildActivity,
+  buildCoPayer,
   buildExpense,
+  buildOriginalAmount,
   buildRevision,
   buildSettlement,
 } from '@test/factories/records';
@@ -58,9 +60,7 @@ function buildNprAmount(
   exchangeRate: string | null,
   rateBaseCurrency: 'INR' | 'NPR',
 ): ExpenseFields {
-  return {
-    originalAmount: { currency: 'NPR', amountMinor: 144_000, exchangeRate, rateBaseCurrency },
-  };
+  return { originalAmount: buildOriginalAmount({ exchangeRate, rateBaseCurrency }) };
 }
 
 describe('describeEntry', () => {
@@ -82,11 +82,7 @@ describe('describeEntry', () => {
     ['Notes: With tip → None', { notes: 'With tip' }, { notes: null }],
     ['Activity: None → Key Monastery', {}, { activityId: activity.id }],
     ['Paid by: Asha → Dadi', {}, { payerId: 'guest-dadi' }],
-    [
-      'Paid by: Asha → Asha ₹600 + Rohan ₹300',
-      {},
-      { coPayers: [{ userId: 'user-b', paidMinor: 30_000, originalPaidMinor: null }] },
-    ],
+    ['Paid by: Asha → Asha ₹600 + Rohan ₹300', {}, { coPayers: [buildCoPayer('user-b', 30_000)] }],
     ['Type: Expense → Refund', {}, { expenseType: 'refund' }],
     ['Received by: Asha → You', { expenseType: 'refund' }, { payerId: 'user-c' }],
     ['Your share: Even → None', {}, { participantIds: ['user-a', 'user-b'] }],

@@ -7,6 +7,7 @@ import {
 import {
   buildActivity,
   buildExpense,
+  buildOriginalAmount,
   buildRevision,
   buildSettlement,
 } from '@test/factories/records';
@@ -39,12 +40,7 @@ describe('buildArchiveJson', () => {
       coPayers: [{ userId: 'user-b', paidMinor: 10_000, originalPaidMinor: 16_000 }],
       splitMode: 'shares',
       weights: ['user-a', 'user-b', 'user-c'].map((userId) => ({ userId, weight: 2 })),
-      originalAmount: {
-        currency: 'NPR',
-        amountMinor: 144_000,
-        exchangeRate: '1.6',
-        rateBaseCurrency: 'INR',
-      },
+      originalAmount: buildOriginalAmount(),
     });
     const records = {
       days: [buildRevision({ id: '2027-03-14', title: 'ਮਨਾਲੀ' })],

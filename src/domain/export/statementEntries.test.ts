@@ -1,7 +1,12 @@
 import { createI18n } from '@/i18n/createI18n';
 import { createParticipantNames } from '@/i18n/participantNames';
 import { buildExportedTrip } from '@test/factories/exportedTrip';
-import { buildExpense, buildSettlement } from '@test/factories/records';
+import {
+  buildCoPayer,
+  buildExpense,
+  buildOriginalAmount,
+  buildSettlement,
+} from '@test/factories/records';
 
 import { parseLocalDate } from '../dates';
 import type { Expense, Settlement } from '../schemas/records';
@@ -11,13 +16,6 @@ const { t } = createI18n('en');
 const { roster } = buildExportedTrip();
 const { getName } = createParticipantNames(t, roster, 'user-a');
 const { formatExpense, formatSettlement } = createEntryFormatter(t, roster, getName);
-
-const NEPALESE_AMOUNT = {
-  currency: 'NPR',
-  amountMinor: 144_000,
-  exchangeRate: '1.6',
-  rateBaseCurrency: 'INR',
-} as const;
 
 function buildWeights(ashaWeight: number, rohanWeight: number) {
   return [
@@ -35,7 +33,7 @@ it.each<[string, Partial<Expense>, EntryCells]>([
   ],
   [
     'several payers',
-    { coPayers: [{ userId: 'user-b', paidMinor: 30_050, originalPaidMinor: null }] },
+    { coPayers: [buildCoPayer('user-b', 30_050)] },
     { paidBy: 'Asha (599.50); Rohan (300.50)' },
   ],
   [
@@ -55,17 +53,17 @@ it.each<[string, Partial<Expense>, EntryCells]>([
   ],
   [
     'a rate per rupee',
-    { originalAmount: NEPALESE_AMOUNT },
+    { originalAmount: buildOriginalAmount() },
     { originalAmount: 1_440, originalCurrency: 'NPR', exchangeRate: '1 INR = 1.6 NPR' },
   ],
   [
     'a rate per foreign unit',
-    { originalAmount: { ...NEPALESE_AMOUNT, exchangeRate: '0.625', rateBaseCurrency: 'NPR' } },
+    { originalAmount: buildOriginalAmount({ exchangeRate: '0.625', rateBaseCurrency: 'NPR' }) },
     { exchangeRate: '1 NPR = 0.625 INR' },
   ],
   [
     'a foreign refund without a rate',
-    { expenseType: 'refund', originalAmount: { ...NEPALESE_AMOUNT, exchangeRate: null } },
+    { expenseType: 'refund', originalAmount: buildOriginalAmount({ exchangeRate: null }) },
     { originalAmount: -1_440, exchangeRate: null },
   ],
 ])('formats %s', (_description, overrides, expectedCells) => {

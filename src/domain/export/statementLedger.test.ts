@@ -3,6 +3,7 @@ import sumBy from 'lodash/sumBy';
 import unzip from 'lodash/unzip';
 
 import { createI18n } from '@/i18n/createI18n';
+import { createExpenseArbitrary, createSettlementArbitrary } from '@test/factories/arbitraries';
 import { buildGuest, buildMember } from '@test/factories/documents';
 import { buildExportedTrip } from '@test/factories/exportedTrip';
 import { buildExpense, buildSettlement } from '@test/factories/records';
@@ -25,37 +26,22 @@ const guests = [
   buildGuest({ id: 'guest-delegated', delegateId: 'user-a' }),
 ];
 
-const idArbitrary = fc.constantFrom(
+const participantIds = [
   ...members.map(({ userId }) => userId),
   ...guests.map(({ id }) => id),
   'user-without-document',
-);
-const amountArbitrary = fc.integer({ min: 100, max: 1_000_000_000 });
-const coPayerArbitrary = fc.record({
-  userId: idArbitrary,
-  paidMinor: fc.integer({ min: 1, max: 50 }),
-  originalPaidMinor: fc.constant(null),
+];
+const weightArbitrary = fc.record({
+  userId: fc.constantFrom(...participantIds),
+  weight: fc.integer({ min: 1, max: 9 }),
 });
-const weightArbitrary = fc.record({ userId: idArbitrary, weight: fc.integer({ min: 1, max: 9 }) });
-const expenseArbitrary = fc
-  .record({
-    expenseType: fc.constantFrom('purchase', 'refund'),
-    amountMinor: amountArbitrary,
-    payerId: idArbitrary,
-    coPayers: fc.array(coPayerArbitrary, { maxLength: 2 }),
-    weights: fc.array(weightArbitrary, { minLength: 1 }),
-  })
-  .map((fields) =>
-    buildExpense({ ...fields, shares: splitByWeights(fields.amountMinor, fields.weights) }),
-  );
-const settlementArbitrary = fc
-  .record({
-    fromId: idArbitrary,
-    toId: idArbitrary,
-    amountMinor: amountArbitrary,
-    status: fc.constantFrom('pending', 'confirmed', 'cancelled'),
-  })
-  .map(buildSettlement);
+const weightedExpenseArbitrary = fc
+  .tuple(createExpenseArbitrary(participantIds), fc.array(weightArbitrary, { minLength: 1 }))
+  .map(([expense, weights]) => ({
+    ...expense,
+    weights,
+    shares: splitByWeights(expense.amountMinor, weights),
+  }));
 
 /** Returns the ledger's columns, header first. Each participant's id serves as their name. */
 function buildColumns(tripData: TripData) {
@@ -70,8 +56,8 @@ describe('buildLedgerRows', () => {
   it("sums each participant's column to their balance", () => {
     fc.assert(
       fc.property(
-        fc.array(expenseArbitrary),
-        fc.array(settlementArbitrary),
+        fc.array(weightedExpenseArbitrary),
+        fc.array(createSettlementArbitrary(participantIds)),
         (expenses, settlements) => {
           const tripData = buildExportedTrip({ members, guests, expenses, settlements });
 

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
+import { createExpenseArbitrary, createSettlementArbitrary } from '@test/factories/arbitraries';
 import { buildGuest, buildMember } from '@test/factories/documents';
-import { buildExpense, buildSettlement } from '@test/factories/records';
+import { buildCoPayer, buildExpense, buildSettlement } from '@test/factories/records';
 
 import { buildRoster } from '../roster';
 import { computeTripBalances } from '../tripBalances';
@@ -40,7 +41,7 @@ describe('explainBalance', () => {
     [
       'a co-payer',
       buildExpense({
-        coPayers: [{ userId: 'user-b', paidMinor: 20_000, originalPaidMinor: null }],
+        coPayers: [buildCoPayer('user-b', 20_000)],
       }),
       { paid: 20_000, share: -30_000 },
     ],
@@ -77,40 +78,16 @@ describe('explainBalance', () => {
     expect(lines.map(({ date }) => date)).toEqual(['2027-03-14', '2027-03-12']);
   });
 
-  const participantIds = [...roster.participantsById.keys()];
-  const idArbitrary = fc.constantFrom(...participantIds);
-  const amountArbitrary = fc.integer({ min: 100, max: 1_000_000_000 });
-  const coPayerArbitrary = fc.record({
-    userId: idArbitrary,
-    paidMinor: fc.integer({ min: 1, max: 50 }),
-    originalPaidMinor: fc.constant(null),
-  });
-  const expenseArbitrary = fc
-    .record({
-      amountMinor: amountArbitrary,
-      expenseType: fc.constantFrom('purchase', 'refund'),
-      payerId: idArbitrary,
-      coPayers: fc.array(coPayerArbitrary, { maxLength: 2 }),
-      participantIds: fc.subarray(participantIds, { minLength: 1 }),
-    })
-    .map(buildExpense);
-  const settlementArbitrary = fc
-    .record({
-      fromId: idArbitrary,
-      toId: idArbitrary,
-      amountMinor: amountArbitrary,
-      status: fc.constantFrom('pending', 'confirmed', 'cancelled'),
-    })
-    .map(buildSettlement);
-
   it.each([
     ['netBalances', false],
     ['settlerBalances', true],
   ] as const)('sums to the entry in %s', (balanceKind, isCombined) => {
+    const participantIds = [...roster.participantsById.keys()];
+
     fc.assert(
       fc.property(
-        fc.array(expenseArbitrary),
-        fc.array(settlementArbitrary),
+        fc.array(createExpenseArbitrary(participantIds)),
+        fc.array(createSettlementArbitrary(participantIds)),
         (expenses, settlements) => {
           const balances = computeTripBalances(roster, expenses, settlements)[balanceKind];
 

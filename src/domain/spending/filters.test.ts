@@ -1,5 +1,5 @@
 import { buildMergedRoster } from '@test/factories/mergedRoster';
-import { buildExpense } from '@test/factories/records';
+import { buildCoPayer, buildExpense } from '@test/factories/records';
 
 import { EMPTY_FILTER, filterExpenses, type ExpenseFilter } from './filters';
 
@@ -9,7 +9,7 @@ const expenses = [
   buildExpense({
     title: 'Van',
     category: 'transport',
-    coPayers: [{ userId: 'user-c', paidMinor: 100, originalPaidMinor: null }],
+    coPayers: [buildCoPayer('user-c', 100)],
     shares: [
       { userId: 'guest-merged', shareMinor: 90_000 },
       { userId: 'user-c', shareMinor: 0 },

@@ -1,26 +1,22 @@
 import { buildMergedRoster } from '@test/factories/mergedRoster';
-import { buildExpense } from '@test/factories/records';
+import { buildCoPayer, buildExpense } from '@test/factories/records';
 
 import { getPosition, listPayers, listShares, summarizePosition } from './portions';
 
 const roster = buildMergedRoster();
 
-function buildCoPayers(userId: string, paidMinor: number) {
-  return [{ userId, paidMinor, originalPaidMinor: null }];
-}
-
 describe('listPayers', () => {
   it('combines a merged guest with their member', () => {
     const expense = buildExpense({
       payerId: 'user-b',
-      coPayers: buildCoPayers('guest-merged', 100),
+      coPayers: [buildCoPayer('guest-merged', 100)],
     });
 
     expect(listPayers(expense, roster)).toEqual([{ participantId: 'user-b', amountMinor: 90_000 }]);
   });
 
   it('omits a payer whose remainder is 0', () => {
-    const expense = buildExpense({ coPayers: buildCoPayers('user-c', 90_000) });
+    const expense = buildExpense({ coPayers: [buildCoPayer('user-c', 90_000)] });
 
     expect(listPayers(expense, roster)).toEqual([{ participantId: 'user-c', amountMinor: 90_000 }]);
   });
@@ -41,7 +37,7 @@ describe('summarizePosition', () => {
   it.each([
     ['the payer', { payerId: 'user-b' }, 'lent', 60_000],
     ['the payer as a merged guest', { payerId: 'guest-merged' }, 'lent', 60_000],
-    ['a co-payer', { coPayers: buildCoPayers('user-b', 40_000) }, 'lent', 10_000],
+    ['a co-payer', { coPayers: [buildCoPayer('user-b', 40_000)] }, 'lent', 10_000],
     ['a sharer', {}, 'share', 30_000],
     [
       'the only payer and sharer',
