@@ -1,15 +1,23 @@
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  type ImagePickerResult,
+} from 'expo-image-picker';
+
 import { photoPicker } from './photoPicker';
 
-const mockPicker = jest.fn();
-
 jest.mock('expo-image-picker', () => ({
-  launchCameraAsync: (options: object): unknown => mockPicker(options),
-  launchImageLibraryAsync: (options: object): unknown => mockPicker(options),
-  getPendingResultAsync: (): unknown => mockPicker(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
   requestCameraPermissionsAsync: () => Promise.resolve({ granted: false }),
 }));
 
-const PICKED_RESULT = { canceled: false, assets: [{ uri: 'file:///cache/a.jpg' }] };
+const PICKED_RESULT: ImagePickerResult = {
+  canceled: false,
+  assets: [{ uri: 'file:///cache/a.jpg', width: 3000, height: 4000 }],
+};
 
 describe('photoPicker', () => {
   it('reports a denied camera permission', async () => {
@@ -17,17 +25,17 @@ describe('photoPicker', () => {
   });
 
   it('returns no URI when the camera is cancelled', async () => {
-    mockPicker.mockResolvedValue({ canceled: true, assets: null });
+    jest.mocked(launchCameraAsync).mockResolvedValue({ canceled: true, assets: null });
 
     expect(await photoPicker.takePhoto()).toEqual([]);
   });
 
   it('limits the gallery selection to maxCount', async () => {
-    mockPicker.mockResolvedValue(PICKED_RESULT);
+    jest.mocked(launchImageLibraryAsync).mockResolvedValue(PICKED_RESULT);
 
     await photoPicker.pickFromGallery(3);
 
-    expect(mockPicker).toHaveBeenLastCalledWith(
+    expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
       expect.objectContaining({ allowsMultipleSelection: true, selectionLimit: 3 }),
     );
   });
@@ -37,7 +45,7 @@ describe('photoPicker', () => {
     [{ code: 'ERR_PICKER', message: 'failed' }, []],
     [null, []],
   ])('maps the pending result %j to %j', async (result, expectedUris) => {
-    mockPicker.mockResolvedValue(result);
+    jest.mocked(getPendingResultAsync).mockResolvedValue(result);
 
     expect(await photoPicker.getPendingPhotos()).toEqual(expectedUris);
   });

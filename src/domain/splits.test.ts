@@ -3,12 +3,12 @@ import sum from 'lodash/sum';
 
 import { splitByWeights, splitEvenly } from './splits';
 
-function splitAmong(amountMinor: number, participantCount: number) {
+function computeEvenShares(amountMinor: number, participantCount: number) {
   const participantIds = Array.from({ length: participantCount }, (_, index) => `user-${index}`);
   return splitEvenly(amountMinor, participantIds).map((share) => share.shareMinor);
 }
 
-function splitWeighted(amountMinor: number, weights: number[]) {
+function computeWeightedShares(amountMinor: number, weights: number[]) {
   const entries = weights.map((weight, index) => ({ userId: `user-${index}`, weight }));
   return splitByWeights(amountMinor, entries).map((share) => share.shareMinor);
 }
@@ -22,16 +22,20 @@ describe('splitEvenly', () => {
     [1000, 3, [334, 333, 333]],
   ])(
     'gives the remainder of %i among %i to the first participants',
-    (amountMinor, count, expected) => {
-      expect(splitAmong(amountMinor, count)).toEqual(expected);
+    (amountMinor, participantCount, expected) => {
+      expect(computeEvenShares(amountMinor, participantCount)).toEqual(expected);
     },
   );
 
   it('returns shares that sum to the amount', () => {
     fc.assert(
-      fc.property(amountArbitrary, fc.integer({ min: 1, max: 50 }), (amountMinor, count) => {
-        expect(sum(splitAmong(amountMinor, count))).toBe(amountMinor);
-      }),
+      fc.property(
+        amountArbitrary,
+        fc.integer({ min: 1, max: 50 }),
+        (amountMinor, participantCount) => {
+          expect(sum(computeEvenShares(amountMinor, participantCount))).toBe(amountMinor);
+        },
+      ),
       { seed: 1, numRuns: 1000 },
     );
   });
@@ -43,15 +47,15 @@ describe('splitEvenly', () => {
 
 describe('splitByWeights', () => {
   it('rounds up the largest remainder', () => {
-    expect(splitWeighted(100, [1, 2])).toEqual([33, 67]);
+    expect(computeWeightedShares(100, [1, 2])).toEqual([33, 67]);
   });
 
   it('breaks a tie in favour of the lower index', () => {
-    expect(splitWeighted(18_875, [101, 101, 100])).toEqual([6313, 6312, 6250]);
+    expect(computeWeightedShares(18_875, [101, 101, 100])).toEqual([6313, 6312, 6250]);
   });
 
   it('assigns nothing to a zero weight', () => {
-    expect(splitWeighted(101, [0, 1, 1])).toEqual([0, 51, 50]);
+    expect(computeWeightedShares(101, [0, 1, 1])).toEqual([0, 51, 50]);
   });
 
   it('returns shares that sum to the amount', () => {
@@ -61,7 +65,7 @@ describe('splitByWeights', () => {
     });
     fc.assert(
       fc.property(amountArbitrary, weightsArbitrary, (amountMinor, weights) => {
-        expect(sum(splitWeighted(amountMinor, weights))).toBe(amountMinor);
+        expect(sum(computeWeightedShares(amountMinor, weights))).toBe(amountMinor);
       }),
       { seed: 1, numRuns: 1000 },
     );

@@ -10,9 +10,12 @@ describe('checkActivityTimes', () => {
     ['20:30', '08:00', 0, 'endNotAfterStart'],
     [null, '08:00', 0, 'startRequired'],
     [null, '08:00', 1, 'startRequired'],
-  ])('maps %s to %s with endDayOffset %i to %s', (startTime, endTime, endDayOffset, expected) => {
-    expect(checkActivityTimes({ startTime, endTime, endDayOffset })).toBe(expected);
-  });
+  ])(
+    'for startTime %s, endTime %s and endDayOffset %i returns %s',
+    (startTime, endTime, endDayOffset, expected) => {
+      expect(checkActivityTimes({ startTime, endTime, endDayOffset })).toBe(expected);
+    },
+  );
 });
 
 describe('listEndDayOffsets', () => {

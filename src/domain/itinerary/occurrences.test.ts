@@ -30,22 +30,34 @@ describe('sortOccurrences', () => {
 });
 
 describe('findOverlappingIds beside an activity from 10:00 to 12:00', () => {
-  it.each<[string, Partial<Activity>, number]>([
-    ['a partial overlap', { startTime: '11:00', endTime: '13:00' }, 2],
-    ['a contained activity', { startTime: '10:30', endTime: '11:00' }, 2],
-    ['a startTime inside it', { startTime: '11:00' }, 2],
-    ['the same startTime', { startTime: '10:00' }, 2],
-    ['a train that arrives during it', { ...OVERNIGHT, endTime: '10:30' }, 2],
-    ['a train that has departed', { startTime: '09:00', endTime: '08:00', endDayOffset: 1 }, 2],
-    ['an activity that touches its end', { startTime: '12:00', endTime: '13:00' }, 0],
-    ['an activity that touches its start', { startTime: '09:00', endTime: '10:00' }, 0],
-    ['an earlier activity without an endTime', { startTime: '09:00' }, 0],
-    ['a train that arrives before it', { ...OVERNIGHT, endTime: '08:00' }, 0],
-    ['an untimed activity', {}, 0],
-    ['a stay', { ...OVERNIGHT, category: 'stay', endTime: '11:00' }, 0],
-  ])('handles %s', (_name, overrides, expectedCount) => {
-    const occurrences = listDayOccurrences([{ startTime: '10:00', endTime: '12:00' }, overrides]);
+  function findOverlapWith(overrides: Partial<Activity>) {
+    return findOverlappingIds(
+      listDayOccurrences([
+        { id: 'first', startTime: '10:00', endTime: '12:00' },
+        { id: 'second', ...overrides },
+      ]),
+    );
+  }
 
-    expect(findOverlappingIds(occurrences).size).toBe(expectedCount);
+  it.each<[string, Partial<Activity>]>([
+    ['a partial overlap', { startTime: '11:00', endTime: '13:00' }],
+    ['a contained activity', { startTime: '10:30', endTime: '11:00' }],
+    ['a startTime inside it', { startTime: '11:00' }],
+    ['the same startTime', { startTime: '10:00' }],
+    ['a train that arrives during it', { ...OVERNIGHT, endTime: '10:30' }],
+    ['a train that has departed', { startTime: '09:00', endTime: '08:00', endDayOffset: 1 }],
+  ])('returns both ids for %s', (_name, overrides) => {
+    expect(findOverlapWith(overrides)).toEqual(new Set(['first', 'second']));
+  });
+
+  it.each<[string, Partial<Activity>]>([
+    ['an activity that touches its end', { startTime: '12:00', endTime: '13:00' }],
+    ['an activity that touches its start', { startTime: '09:00', endTime: '10:00' }],
+    ['an earlier activity without an endTime', { startTime: '09:00' }],
+    ['a train that arrives before it', { ...OVERNIGHT, endTime: '08:00' }],
+    ['an untimed activity', {}],
+    ['a stay', { ...OVERNIGHT, category: 'stay', endTime: '11:00' }],
+  ])('returns no id for %s', (_name, overrides) => {
+    expect(findOverlapWith(overrides)).toEqual(new Set());
   });
 });

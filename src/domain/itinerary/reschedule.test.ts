@@ -22,7 +22,7 @@ describe('suggestShiftOffset for a trip of 10–14 May', () => {
     ['2027-05-17', '2027-05-21', 7],
     ['2027-05-17', '2027-05-18', 7],
     ['2027-05-09', '2027-05-13', -1],
-  ])('maps the new dates %s to %s to %i', (startDate, endDate, expectedOffset) => {
+  ])('for startDate %s and endDate %s returns %i', (startDate, endDate, expectedOffset) => {
     expect(suggestShiftOffset(PLAN, buildDateChange(startDate, endDate))).toBe(expectedOffset);
   });
 

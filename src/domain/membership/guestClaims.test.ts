@@ -6,11 +6,11 @@ const CLAIM = { claimedGuestId: 'guest-d' };
 const LATE_JOIN = { joinedAt: 5 };
 
 describe('findClaim', () => {
-  it.each<[string, MembershipOverrides, boolean]>([
-    ['the member alone names the guest', { rohan: CLAIM }, false],
-    ['both documents agree', { rohan: CLAIM, dadi: { linkedUserId: 'user-b' } }, true],
-    ['another member undid their link', { rohan: CLAIM, dadi: { linkedUserId: 'user-c' } }, false],
-  ])('sets isConfirmed when %s', (_description, overrides, expected) => {
+  it.each<[boolean, string, MembershipOverrides]>([
+    [false, 'the member alone names the guest', { rohan: CLAIM }],
+    [true, 'both documents agree', { rohan: CLAIM, dadi: { linkedUserId: 'user-b' } }],
+    [false, 'another member undid their link', { rohan: CLAIM, dadi: { linkedUserId: 'user-c' } }],
+  ])('sets isConfirmed to %s when %s', (expected, _description, overrides) => {
     expect(findClaim(buildMembership(overrides), 'user-b')?.isConfirmed).toBe(expected);
   });
 

@@ -48,9 +48,16 @@ describe('listParticipantActions', () => {
     ["the owner on a member's guest", 'user-a', 'guest-d', { dadi: { ownerId: 'user-b' } }, []],
     ['a member on the owner', 'user-b', 'user-a', {}, []],
     ['a member on another member', 'user-b', 'user-c', {}, []],
-    ['a member on their guest', 'user-a', 'guest-d', {}, ['editGuest', 'removeParticipant']],
+    ['the owner on their guest', 'user-a', 'guest-d', {}, ['editGuest', 'removeParticipant']],
     [
-      'a member on their removed guest',
+      'a member on their guest',
+      'user-b',
+      'guest-d',
+      { dadi: { ownerId: 'user-b' } },
+      ['editGuest', 'removeParticipant'],
+    ],
+    [
+      'the owner on their removed guest',
       'user-a',
       'guest-d',
       { dadi: { deleted: true } },

@@ -24,10 +24,10 @@ it('orders groups from the largest creditor to the largest debtor', () => {
 });
 
 it.each([
-  ['an active member with a net of 0', 'active', 'user-a', true],
-  ['a member who left with a debt', 'left', 'user-b', true],
-  ['a member who left with a net of 0', 'left', 'user-a', false],
-] as const)('decides whether to list %s', (_description, status, debtorId, isListed) => {
+  ['lists an active member with a net of 0', 'active', 'user-a', true],
+  ['lists a member who left with a debt', 'left', 'user-b', true],
+  ['omits a member who left with a net of 0', 'left', 'user-a', false],
+] as const)('%s', (_description, status, debtorId, isListed) => {
   const groups = listGroups([memberA, { ...memberB, status }], [], [debtorId]);
 
   expect(groups.some(({ participantId }) => participantId === 'user-b')).toBe(isListed);

@@ -11,7 +11,7 @@ const roster = buildRoster(
   [mergedGuest],
 );
 const original = buildSettlement({ id: 'original', createdBy: 'user-b', createdAt: 1_000 });
-const repeat = buildSettlement({ id: 'repeat', createdBy: 'user-a', createdAt: 2_000 });
+const duplicate = buildSettlement({ id: 'duplicate', createdBy: 'user-a', createdAt: 2_000 });
 
 it.each<[string, Partial<Settlement>]>([
   ['recorded by the payee too', {}],
@@ -21,7 +21,7 @@ it.each<[string, Partial<Settlement>]>([
     { status: 'pending', createdBy: 'user-b', createdAt: 0 },
   ],
 ])('flags a payment %s', (_description, changes) => {
-  expect(findDuplicateIds(roster, [original, { ...repeat, ...changes }])).toEqual(['repeat']);
+  expect(findDuplicateIds(roster, [original, { ...duplicate, ...changes }])).toEqual(['duplicate']);
 });
 
 it.each<[string, Partial<Settlement>]>([
@@ -32,24 +32,25 @@ it.each<[string, Partial<Settlement>]>([
   ['the status cancelled', { status: 'cancelled' }],
   ['a createdAt outside the window', { createdAt: 1_001 + DUPLICATE_WINDOW_MS }],
 ])('does not flag a payment with %s', (_description, changes) => {
-  expect(findDuplicateIds(roster, [original, { ...repeat, ...changes }])).toEqual([]);
+  expect(findDuplicateIds(roster, [original, { ...duplicate, ...changes }])).toEqual([]);
 });
 
-it('flags the same record in either order of arrival', () => {
-  const simultaneousRepeat = { ...repeat, createdAt: original.createdAt };
+it('flags the greater id of two records with equal createdAt, in either input order', () => {
+  const first = { ...original, id: 'settlement-1' };
+  const second = { ...duplicate, id: 'settlement-2', createdAt: first.createdAt };
 
-  expect(findDuplicateIds(roster, [original, simultaneousRepeat])).toEqual(['repeat']);
-  expect(findDuplicateIds(roster, [simultaneousRepeat, original])).toEqual(['repeat']);
+  expect(findDuplicateIds(roster, [first, second])).toEqual(['settlement-2']);
+  expect(findDuplicateIds(roster, [second, first])).toEqual(['settlement-2']);
 });
 
 it('flags one record for each of two instalments that both people recorded', () => {
   const laterRecords = [
     { ...original, id: 'second-original', createdAt: 3_000 },
-    { ...repeat, id: 'second-repeat', createdAt: 4_000 },
+    { ...duplicate, id: 'second-duplicate', createdAt: 4_000 },
   ];
 
-  expect(findDuplicateIds(roster, [original, repeat, ...laterRecords])).toEqual([
-    'repeat',
-    'second-repeat',
+  expect(findDuplicateIds(roster, [original, duplicate, ...laterRecords])).toEqual([
+    'duplicate',
+    'second-duplicate',
   ]);
 });

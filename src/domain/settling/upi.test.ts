@@ -1,5 +1,6 @@
 import { buildMember, buildTrip } from '@test/factories/documents';
 
+import type { Currency } from '../currency';
 import { buildRoster } from '../roster';
 import { exceedsUpiDailyLimit, getUpiPayment } from './upi';
 
@@ -11,25 +12,30 @@ it.each([
   expect(exceedsUpiDailyLimit(amountMinor, currency)).toBe(expected);
 });
 
-it.each([
-  [
-    'INR',
-    'asha@examplebank',
-    {
+describe('getUpiPayment', () => {
+  const transfer = { fromId: 'user-b', toId: 'user-a', amountMinor: 30_000 };
+
+  function buildTripData(currency: Currency, payeeVpa: string | null) {
+    return {
+      trip: buildTrip({ currency }),
+      roster: buildRoster([buildMember({ upiVpa: payeeVpa })], []),
+    };
+  }
+
+  it("addresses the amount to the payee's VPA, with the trip name as the note", () => {
+    expect(getUpiPayment(buildTripData('INR', 'asha@examplebank'), transfer)).toEqual({
       vpa: 'asha@examplebank',
       payeeName: 'Asha',
       amountMinor: 30_000,
       transactionNote: 'Spiti Valley',
-    },
-  ],
-  ['INR', null, null],
-  ['NPR', 'asha@examplebank', null],
-] as const)('getUpiPayment handles currency %s and upiVpa %s', (currency, upiVpa, expected) => {
-  const tripData = {
-    trip: buildTrip({ currency }),
-    roster: buildRoster([buildMember({ upiVpa })], []),
-  };
-  const transfer = { fromId: 'user-b', toId: 'user-a', amountMinor: 30_000 };
+    });
+  });
 
-  expect(getUpiPayment(tripData, transfer)).toEqual(expected);
+  it('returns null if the payee has no VPA', () => {
+    expect(getUpiPayment(buildTripData('INR', null), transfer)).toBeNull();
+  });
+
+  it('returns null if the currency is not INR', () => {
+    expect(getUpiPayment(buildTripData('NPR', 'asha@examplebank'), transfer)).toBeNull();
+  });
 });
