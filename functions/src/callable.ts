@@ -17,6 +17,7 @@ import {
 
 import { getClientIp } from './clientIp';
 
+/** The mapped type lets TypeScript relate a generic `name` to its own request type. */
 const REQUEST_SCHEMAS: { [N in CallableName]: z.ZodType<CallableRequest<N>> } =
   CALLABLE_REQUEST_SCHEMAS;
 

@@ -43,11 +43,11 @@ export const signInCodes = getCollection<SignInCode>('signInCodes');
 export const rateLimits = getCollection<RateLimitCounter>('rateLimits');
 export const allMembers = database.collectionGroup('members') as CollectionGroup<Member>;
 
-export function getMembers(tripId: string) {
+export function getMembersRef(tripId: string) {
   return getCollection<Synced<Member>>(`trips/${tripId}/members`);
 }
 
-export function getGuests(tripId: string) {
+export function getGuestsRef(tripId: string) {
   return getCollection<Synced<Guest>>(`trips/${tripId}/guests`);
 }
 

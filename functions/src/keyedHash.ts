@@ -2,7 +2,7 @@ import { createHmac } from 'node:crypto';
 
 import { HASH_KEY } from './settings';
 
-/** Codes, phone numbers and IP addresses are few enough to enumerate, so a plain hash hides none. */
+/** An unkeyed hash of a code, a phone number or an IP address is reversible by enumeration. */
 export function computeKeyedHash(...parts: (string | number)[]): string {
   return createHmac('sha256', HASH_KEY.value()).update(JSON.stringify(parts)).digest('hex');
 }

@@ -59,6 +59,7 @@ async function eraseMember(tripId: string, userId: string): Promise<void> {
   });
 }
 
+/** Also purges each trip that has no active member afterwards. */
 async function eraseFromTrips(tripIds: string[], userId: string): Promise<void> {
   for (const tripId of tripIds) {
     await eraseMember(tripId, userId);
@@ -67,6 +68,7 @@ async function eraseFromTrips(tripIds: string[], userId: string): Promise<void> 
   }
 }
 
+/** Includes the trips that the user has left or was removed from. */
 async function listJoinedTripIds(userId: string): Promise<string[]> {
   const { docs } = await allMembers.where('userId', '==', userId).get();
   return docs.flatMap((member) => member.ref.parent.parent?.id ?? []);
@@ -88,8 +90,8 @@ async function deleteAuthUser(userId: string): Promise<void> {
 
 /**
  * Every step is idempotent. The profile maps the contact to `userId` and outlives the trip data, so
- * after a failure the same contact can repeat the call. The Auth user goes last, so a phone whose
- * session ended during the call knows that the deletion is complete.
+ * after a failure the same contact can repeat the call. The Auth user is deleted last, so a phone
+ * whose session ended during the call knows that the deletion is complete.
  */
 export async function deleteAccount(userId: string): Promise<null> {
   await eraseFromTrips(await listJoinedTripIds(userId), userId);

@@ -39,8 +39,9 @@ async function countAttempt(address: string): Promise<SignInCode> {
   await codeRef.update({ attemptCount: FieldValue.increment(1) }).catch(rethrowWriteError);
   const countedCode = (await codeRef.get()).data();
   // A code issued between the two reads starts from zero, so its count may omit this attempt.
-  if (countedCode?.codeHash !== storedCode.codeHash)
+  if (countedCode?.codeHash !== storedCode.codeHash) {
     throw new ActionError({ reason: 'codeExpired' });
+  }
   return countedCode;
 }
 

@@ -11,7 +11,7 @@ import { consumeCode, issueCode } from './codes';
 import { sendCodeEmail } from './email';
 import { sendCodeSms } from './sms';
 
-/** How long the app waits before it offers a new code. The rate limits are what bind a client. */
+/** How long the app waits before it offers a new code. The server enforces only the rate limits. */
 const RESEND_DELAY_MS = 30_000;
 
 function requireContact(text: string): Contact {

@@ -14,7 +14,7 @@ const BODY_FORMATS = {
   form: { contentType: 'application/x-www-form-urlencoded', escape: encodeURIComponent },
 };
 
-/** One secret holds all of it, because gateways take credentials in the URL, headers or body. */
+/** The whole value is a secret, because gateways take credentials in the URL, headers or body. */
 const gatewaySchema = z.object({
   url: z.url(),
   headers: z.record(z.string(), z.string()).default({}),

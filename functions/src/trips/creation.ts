@@ -8,7 +8,7 @@ import { addSyncedAt, database, trips } from '../database';
 import { createMember, readTrip } from './documents';
 import { generateInviteCode } from './inviteCode';
 
-/** The bound that `firestore.rules` puts on `updatedAt`. A trip beyond it would refuse every edit. */
+/** `firestore.rules` would deny every update of a trip whose `updatedAt` is further ahead. */
 const MAX_CLOCK_SKEW_MS = 365 * millisecondsInDay;
 
 /** Idempotent for the trip's owner: a repeated call changes nothing. */
@@ -21,8 +21,9 @@ export function createTrip(
     const existingTrip = await readTrip(transaction, tripId);
     if (existingTrip?.ownerId === callerId) return { inviteCode: existingTrip.inviteCode };
     if (existingTrip) throw new ActionError({ reason: 'notOwner' });
-    if (updatedAt > Date.now() + MAX_CLOCK_SKEW_MS)
+    if (updatedAt > Date.now() + MAX_CLOCK_SKEW_MS) {
       throw new ActionError({ reason: 'invalidRequest' });
+    }
 
     const inviteCode = generateInviteCode();
     transaction.create(

@@ -7,7 +7,7 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { ActionError } from '@/domain/actionError';
 import type { Guest, Member, Profile, Trip } from '@/domain/schemas/documents';
 
-import { addSyncedAt, getGuests, getMembers, trips, type StoredTrip } from '../database';
+import { addSyncedAt, getGuestsRef, getMembersRef, trips, type StoredTrip } from '../database';
 
 type ServerChanges<T> = Partial<Omit<T, 'updatedAt' | 'syncedAt' | 'version'>>;
 export type ServerTripChanges = ServerChanges<StoredTrip>;
@@ -25,15 +25,15 @@ export async function requireOwnedTrip(transaction: Transaction, tripId: string,
 }
 
 export async function readMember(transaction: Transaction, tripId: string, userId: string) {
-  return (await transaction.get(getMembers(tripId).doc(userId))).data();
+  return (await transaction.get(getMembersRef(tripId).doc(userId))).data();
 }
 
 export async function readMembers(transaction: Transaction, tripId: string): Promise<Member[]> {
-  return (await transaction.get(getMembers(tripId))).docs.map((snapshot) => snapshot.data());
+  return (await transaction.get(getMembersRef(tripId))).docs.map((snapshot) => snapshot.data());
 }
 
 export async function readGuests(transaction: Transaction, tripId: string): Promise<Guest[]> {
-  return (await transaction.get(getGuests(tripId))).docs.map((snapshot) => snapshot.data());
+  return (await transaction.get(getGuestsRef(tripId))).docs.map((snapshot) => snapshot.data());
 }
 
 export function updateTrip(transaction: Transaction, tripId: string, changes: ServerTripChanges) {
@@ -60,7 +60,7 @@ export function createMember(
     joinedAt,
     updatedAt: 0,
   };
-  transaction.create(getMembers(tripId).doc(profile.id), addSyncedAt(member));
+  transaction.create(getMembersRef(tripId).doc(profile.id), addSyncedAt(member));
 }
 
 export function updateMember(
@@ -69,7 +69,7 @@ export function updateMember(
   userId: string,
   changes: ServerChanges<Member>,
 ) {
-  transaction.update(getMembers(tripId).doc(userId), addSyncedAt(changes));
+  transaction.update(getMembersRef(tripId).doc(userId), addSyncedAt(changes));
 }
 
 export function updateGuest(
@@ -78,7 +78,7 @@ export function updateGuest(
   guestId: string,
   changes: ServerChanges<Guest>,
 ) {
-  transaction.update(getGuests(tripId).doc(guestId), addSyncedAt(changes));
+  transaction.update(getGuestsRef(tripId).doc(guestId), addSyncedAt(changes));
 }
 
 /** Passes the guests of `formerMemberId` to the owner of `trip`. */

@@ -3,7 +3,7 @@ import type { Timestamp } from 'firebase-admin/firestore';
 
 import { COLLECTION_NAMES } from '@/domain/schemas/revisions';
 
-import { database, getMembers, trips, type StoredTrip } from '../database';
+import { database, getMembersRef, trips, type StoredTrip } from '../database';
 
 const RETENTION_MS = 30 * millisecondsInDay;
 
@@ -20,7 +20,7 @@ export async function purgeTrip(tripId: string): Promise<void> {
   }
 
   const batch = database.batch().delete(tripRef);
-  for (const memberRef of await getMembers(tripId).listDocuments()) batch.delete(memberRef);
+  for (const memberRef of await getMembersRef(tripId).listDocuments()) batch.delete(memberRef);
   await batch.commit();
 }
 
