@@ -171,6 +171,19 @@ describe('trip deletion', () => {
     expect(memberPhone.state.outbox).toMatchObject([{ failureReason: 'tripDeleted' }]);
   });
 
+  it('confirms an op that reached the server first but lost its acknowledgement', async () => {
+    const { server, tripId, memberPhone } = await setUpTrip();
+    memberPhone.services.backend.setListenersPaused(true);
+    memberPhone.services.backend.lostAcknowledgementCount = 1;
+    await memberPhone.saveExpenses(tripId, dinner);
+    await flushTasks();
+    server.updateTrip(tripId, { status: 'deleted' });
+
+    await jest.advanceTimersToNextTimerAsync();
+
+    expect(memberPhone.state.outbox).toEqual([]);
+  });
+
   it('keeps a read-only copy of a trip that the server has purged', async () => {
     const { server, tripId, memberPhone } = await setUpTrip({ expenses: [dinner] });
 
@@ -180,7 +193,7 @@ describe('trip deletion', () => {
     expect(memberPhone.getSummary(tripId)).toMatchObject({ access: 'deleted', expenseCount: 1 });
   });
 
-  it('does not bring a removed copy back after a restart', async () => {
+  it('does not download a removed copy again after a restart', async () => {
     const { server, tripId, memberPhone } = await setUpTrip();
     server.updateTrip(tripId, { status: 'deleted' });
     await flushTasks();
@@ -191,18 +204,32 @@ describe('trip deletion', () => {
 
     expect(memberPhone.state.tripSummaries).toEqual({});
   });
+});
 
-  it('is pushed for a trip that was created, deleted and removed offline', async () => {
+describe('a trip that was created, deleted and removed offline', () => {
+  async function setUpRemovedTrip() {
     const { server, phone } = await setUpUser();
     await setOnline(phone, false);
     await phone.actions.createTrip('trip-1', buildTripDetails());
     await phone.actions.updateTrip('trip-1', { status: 'deleted' });
     await phone.actions.removeLocalTrip('trip-1');
     await phone.restartApp();
+    return { server, phone };
+  }
+
+  it('is deleted on the server on reconnect', async () => {
+    const { server, phone } = await setUpRemovedTrip();
 
     await setOnline(phone, true);
 
     expect(server.readTrip('trip-1').status).toBe('deleted');
+  });
+
+  it('is absent from the trip list on reconnect', async () => {
+    const { phone } = await setUpRemovedTrip();
+
+    await setOnline(phone, true);
+
     expect(phone.state.tripSummaries).toEqual({});
   });
 });

@@ -1,12 +1,11 @@
-import { randomInt } from 'node:crypto';
-
 import type { RevisionDocument } from '@/api/backend';
-import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH } from '@/domain/invite';
 import type { Guest, Member, Profile, Trip } from '@/domain/schemas/documents';
 import type { CollectionName } from '@/domain/schemas/revisions';
 
 import { buildMember } from '../../factories/documents';
 import { FakeClock } from '../fakeClock';
+
+export { generateInviteCode } from '../../../functions/src/trips/inviteCode';
 
 export type ServerTrip = Trip & { inviteCode: string };
 
@@ -16,12 +15,6 @@ export interface TripEntry {
   guests: Map<string, Guest>;
   revisions: Map<string, RevisionDocument & { collection: CollectionName }>;
   blockedUserIds: Set<string>;
-}
-
-export function generateInviteCode(): string {
-  return Array.from({ length: INVITE_CODE_LENGTH }, () =>
-    INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length)),
-  ).join('');
 }
 
 export function updateTrip(entry: TripEntry, changes: Partial<ServerTrip>): void {

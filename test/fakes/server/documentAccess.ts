@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import isEqual from 'lodash/isEqual';
 
 import type { RevisionDocument, RevisionQuery, RevisionWrite, Update } from '@/api/backend';
 import { ActionError } from '@/domain/actionError';
@@ -17,6 +18,11 @@ const MAX_CLOCK_SKEW_MS = 365 * millisecondsInDay;
 
 function assertAllowed(condition: unknown): asserts condition {
   if (!condition) throw new ActionError({ reason: 'invalidRequest' });
+}
+
+/** A deleted trip accepts only the retry of a write that it already has. */
+function assertWritable({ trip }: TripEntry, storedFields: unknown, newFields: object): void {
+  assertAllowed(trip.status !== 'deleted' || isEqual(storedFields, newFields));
 }
 
 /** One user's reads and writes, with the denials of `firestore.rules` that the app can cause. */
@@ -60,33 +66,43 @@ export class DocumentAccess {
   }
 
   updateTrip(tripId: string, update: Update<TripChanges>): void {
-    const entry = this.getWritableEntry(tripId);
+    const entry = this.readTripEntry(tripId);
     const trip = this.applyUpdate(entry.trip, update);
+    assertWritable(entry, entry.trip, trip);
     assertAllowed(trip.ownerId === this.callerId);
     assertAllowed(trip.currency === entry.trip.currency || trip.memberIds.length === 1);
     updateTrip(entry, trip);
   }
 
   updateMember(tripId: string, userId: string, update: Update<MemberChanges>): void {
-    const member = this.applyUpdate(this.readOwnMember(tripId, userId), update);
-    updateMember(this.getWritableEntry(tripId), userId, member);
+    const entry = this.readTripEntry(tripId);
+    const storedMember = this.readOwnMember(tripId, userId);
+    const member = this.applyUpdate(storedMember, update);
+    assertWritable(entry, storedMember, member);
+    updateMember(entry, userId, member);
   }
 
   createGuest(tripId: string, guest: Guest): void {
-    const { guests } = this.getWritableEntry(tripId);
-    guests.set(guest.id, this.applyUpdate(guests.get(guest.id) ?? guest, guest));
+    const entry = this.readTripEntry(tripId);
+    const storedGuest = entry.guests.get(guest.id);
+    assertWritable(entry, storedGuest, guest);
+    entry.guests.set(guest.id, this.applyUpdate(storedGuest ?? guest, guest));
   }
 
   updateGuest(tripId: string, guestId: string, update: Update<GuestChanges>): void {
-    const { guests } = this.getWritableEntry(tripId);
-    const guest = this.applyUpdate(guests.get(guestId), update);
+    const entry = this.readTripEntry(tripId);
+    const storedGuest = entry.guests.get(guestId);
+    const guest = this.applyUpdate(storedGuest, update);
+    assertWritable(entry, storedGuest, guest);
     assertAllowed(guest.ownerId === this.callerId);
-    guests.set(guestId, guest);
+    entry.guests.set(guestId, guest);
   }
 
   writeRevisions(tripId: string, writes: readonly RevisionWrite[]): void {
-    const entry = this.getWritableEntry(tripId);
+    const entry = this.readTripEntry(tripId);
     for (const { revision } of writes) {
+      const { revisionId, ...fields } = revision;
+      assertWritable(entry, entry.revisions.get(revisionId)?.fields, fields);
       assertAllowed(revision.authorId === this.callerId);
       assertAllowed(!('currency' in revision) || revision.currency === entry.trip.currency);
       this.assertWithinClockSkew(revision);
@@ -94,12 +110,6 @@ export class DocumentAccess {
     for (const { collection, revision } of writes) {
       this.database.setRevision(entry, collection, revision);
     }
-  }
-
-  private getWritableEntry(tripId: string): TripEntry {
-    const entry = this.readTripEntry(tripId);
-    assertAllowed(entry.trip.status !== 'deleted');
-    return entry;
   }
 
   private assertWithinClockSkew({ updatedAt }: Update<object>): void {
