@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { SCHEMA_VERSION } from '@/domain/schemas/revisions';
+import { CURSOR_OVERLAP_MS } from '@/sync/cursor';
 
 import { buildExpense, buildRevision } from '../factories/records';
 import {
@@ -43,7 +44,7 @@ describe('the trip list', () => {
 
   it('receives a revision that committed late, with a syncedAt below the cursor', async () => {
     const { server, tripId, memberPhone } = await setUpTrip({ expenses: [dinner] });
-    server.clock.advanceBy(-30_000);
+    server.clock.advanceBy(-CURSOR_OVERLAP_MS / 2);
     server.addRevisions(tripId, { expenses: [taxi] });
 
     await memberPhone.actions.syncNow();
@@ -60,7 +61,7 @@ describe('the trip list', () => {
     expect(memberPhone.getSummary(tripId)?.netMinor).toBe(-60_000);
   });
 
-  it('repairs a summary that a kill left behind its outbox', async () => {
+  it('recomputes a stored balance that omits a pending op', async () => {
     const { tripId, ownerPhone } = await setUpTrip();
     const { keyValueStore } = ownerPhone.services;
     await setOnline(ownerPhone, false);
@@ -183,7 +184,7 @@ describe('a revision with a newer schemaVersion', () => {
     expect(ownerPhone.getTrip(tripId).isUpdateRequired).toBe(true);
   });
 
-  it('makes the balance unknown, also after a restart', async () => {
+  it('keeps the balance unknown after a restart', async () => {
     const { tripId, ownerPhone } = await setUpNewerRevision();
 
     await ownerPhone.restartApp();
@@ -191,7 +192,7 @@ describe('a revision with a newer schemaVersion', () => {
     expect(ownerPhone.getSummary(tripId)?.netMinor).toBeNull();
   });
 
-  it('holds the cursor when later revisions arrive', async () => {
+  it('does not advance the cursor when later revisions arrive', async () => {
     const { server, tripId, ownerPhone } = await setUpNewerRevision();
     server.clock.advanceBy(millisecondsInHour);
     server.addRevisions(tripId, { expenses: [taxi] });

@@ -14,7 +14,7 @@ const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 50);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
 const TIMEOUT_PER_SCHEDULE_MS = 5_000;
 
-/** An independent statement of last write wins. */
+/** Implements last write wins independently of the app's merge. */
 function getExpectedRecords<R extends Revision>(revisions: R[]): R[] {
   const orderedRevisions = sortBy(revisions, ['updatedAt', 'revisionId']);
   const newestById = new Map(orderedRevisions.map((revision) => [revision.id, revision]));
@@ -51,7 +51,7 @@ async function expectServerState(phone: FakePhone, server: FakeServer) {
 }
 
 it(
-  'brings every saved entry to every phone exactly once, under any schedule of faults',
+  'delivers every saved revision to every phone exactly once, under any schedule of faults',
   async () => {
     const convergence = fc.asyncProperty(scheduleArbitrary, async (schedule) => {
       installFakeTimers();

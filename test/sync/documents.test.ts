@@ -65,7 +65,7 @@ describe('a trip created offline', () => {
     expect(server.readRevisions(tripId, 'expenses')).toMatchObject([{ currency: 'NPR' }]);
   });
 
-  it('loses its budget when the currency changes', async () => {
+  it('has no budget after a currency change', async () => {
     const { phone } = await createTripOffline();
     await phone.actions.updateTrip(tripId, { budgetMinor: 500_000 });
 
@@ -173,7 +173,7 @@ describe('saveGuest', () => {
     ]);
   });
 
-  it('orders guests who are added in the same millisecond', async () => {
+  it('keeps the order of guests who are added in the same millisecond', async () => {
     const { tripId, ownerPhone } = await setUpOpenTrip();
 
     await ownerPhone.actions.saveGuest(tripId, 'guest-2', { displayName: 'Dadi' });

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { buildTripDetails } from '../factories/documents';
-import { buildExpense } from '../factories/records';
+import { buildExpense, buildRevision } from '../factories/records';
 import {
   flushTasks,
   installFakeTimers,
@@ -43,7 +43,7 @@ describe('a denied revision in a backlog', () => {
     expect(memberPhone.getExpenseTitles(tripId)).toEqual(['Bus', 'Taxi']);
   });
 
-  it('leaves the balances', async () => {
+  it('is excluded from the balances', async () => {
     const { tripId, ownerPhone } = await setUpFailedOp();
 
     expect(ownerPhone.getSummary(tripId)).toMatchObject({ expenseCount: 2, netMinor: 120_000 });
@@ -66,6 +66,14 @@ describe('a denied revision in a backlog', () => {
     await flushTasks();
 
     expect(memberPhone.getExpenseTitles(tripId)).toEqual(['Bus', 'Hotel', 'Taxi']);
+  });
+
+  it('is removed from the outbox by retryOp', async () => {
+    const { ownerPhone, opId } = await setUpFailedOp();
+
+    await ownerPhone.actions.retryOp(opId);
+    await flushTasks();
+
     expect(ownerPhone.state.outbox).toEqual([]);
   });
 
@@ -84,6 +92,26 @@ describe('a denied revision in a backlog', () => {
     await ownerPhone.actions.discardOp(opId);
 
     expect(listStoredKeys(ownerPhone, '/outbox/')).toEqual([]);
+  });
+});
+
+describe('a denied edit', () => {
+  it('keeps its baseRevisionId when it is retried after another member’s edit', async () => {
+    const dinner = buildRevision(buildExpense({ title: 'Dinner' }));
+    const { server, tripId, ownerPhone, memberPhone } = await setUpOpenTrip({ expenses: [dinner] });
+    ownerPhone.services.backend.nextFailure = { reason: 'invalidRequest' };
+    await ownerPhone.saveExpenses(tripId, { ...dinner, title: 'Thali' });
+    await memberPhone.saveExpenses(tripId, { ...dinner, title: 'Supper' });
+    await flushTasks();
+
+    await ownerPhone.actions.retryOp(getFirstOpId(ownerPhone));
+    await flushTasks();
+
+    expect(server.readRevisions(tripId, 'expenses')).toMatchObject([
+      { title: 'Dinner' },
+      { title: 'Supper' },
+      { title: 'Thali', baseRevisionId: dinner.revisionId },
+    ]);
   });
 });
 
@@ -132,7 +160,8 @@ describe('a denied trip creation', () => {
 
     await phone.actions.discardOp(opId);
 
-    expect([phone.state.tripSummaries, phone.state.outbox]).toEqual([{}, []]);
+    expect(phone.state.tripSummaries).toEqual({});
+    expect(phone.state.outbox).toEqual([]);
   });
 });
 

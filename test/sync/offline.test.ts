@@ -1,5 +1,7 @@
 import times from 'lodash/times';
 
+import { CURSOR_OVERLAP_MS } from '@/sync/cursor';
+
 import { buildTripDetails } from '../factories/documents';
 import { buildExpense, buildRevision } from '../factories/records';
 import {
@@ -116,24 +118,41 @@ describe('the push loop', () => {
     expect(ownerPhone.state).toMatchObject({ isOnline: false, nextRetryAt: null });
   });
 
-  it('leaves no timer or listener after dispose', async () => {
+  it('cancels its retry timer on dispose', async () => {
+    const { ownerPhone } = await setUpFailedPush();
+
+    ownerPhone.stores.dispose();
+    await flushTasks();
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  it('leaves no listener after dispose', async () => {
     const { ownerPhone, backend } = await setUpFailedPush();
 
     ownerPhone.stores.dispose();
     await flushTasks();
 
-    expect([jest.getTimerCount(), backend.listenerCount]).toEqual([0, 0]);
+    expect(backend.listenerCount).toBe(0);
   });
 
-  it('pushes a backlog in order, in batches of 50', async () => {
+  it('pushes a backlog in batches of 50', async () => {
+    const { tripId, ownerPhone } = await setUpTrip();
+    const writeSpy = jest.spyOn(ownerPhone.services.backend, 'writeRevisions');
+
+    await ownerPhone.saveExpenses(tripId, ...times(120, () => buildExpense()));
+    await flushTasks();
+
+    expect(writeSpy.mock.calls.map(([, writes]) => writes.length)).toEqual([50, 50, 20]);
+  });
+
+  it('pushes a backlog in order', async () => {
     const { server, tripId, ownerPhone } = await setUpTrip();
     const expenses = times(120, () => buildExpense());
 
     await ownerPhone.saveExpenses(tripId, ...expenses);
     await flushTasks();
 
-    const { requestLog } = ownerPhone.services.backend;
-    expect(requestLog.filter((name) => name === 'writeRevisions')).toHaveLength(3);
     expect(server.readRevisions(tripId, 'expenses')).toMatchObject(expenses);
   });
 
@@ -173,13 +192,15 @@ describe('a full disk', () => {
     expect(listStoredKeys(ownerPhone, '/outbox/')).toEqual([]);
   });
 
-  it('leaves no trip behind if its creation could not be queued', async () => {
+  it('lists no trip after a restart if its creation could not be queued', async () => {
     const { phone } = await setUpUser();
     const { keyValueStore } = phone.services;
     keyValueStore.onBeforeMutation = (key) => {
       keyValueStore.isFull = key.includes('/outbox/');
     };
-    await expect(phone.actions.createTrip('trip-1', buildTripDetails())).rejects.toThrow();
+    await expect(phone.actions.createTrip('trip-1', buildTripDetails())).rejects.toThrow(
+      'storageFailed',
+    );
 
     await phone.restartApp();
 
@@ -193,7 +214,8 @@ describe('a full disk', () => {
     await flushTasks();
 
     ownerPhone.services.keyValueStore.isFull = false;
-    server.clock.advanceBy(600_000);
+    // A cursor that advanced to the second revision would skip the first.
+    server.clock.advanceBy(10 * CURSOR_OVERLAP_MS);
     server.addRevisions(tripId, { expenses: [buildRevision(taxi)] });
     await jest.advanceTimersByTimeAsync(2_000);
 

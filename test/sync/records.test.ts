@@ -32,14 +32,22 @@ describe('saveRecords', () => {
     });
   });
 
-  it('marks a record as unsynced until the server confirms it', async () => {
+  it('marks a record that is saved offline as unsynced', async () => {
     const { tripId, ownerPhone } = await setUpOpenTrip();
     await setOnline(ownerPhone, false);
 
     await ownerPhone.saveExpenses(tripId, dinner);
+
     expect([...ownerPhone.getTrip(tripId).unsyncedRecordIds]).toEqual([dinner.id]);
+  });
+
+  it('marks a record as synced once the server confirms it', async () => {
+    const { tripId, ownerPhone } = await setUpOpenTrip();
+    await setOnline(ownerPhone, false);
+    await ownerPhone.saveExpenses(tripId, dinner);
 
     await setOnline(ownerPhone, true);
+
     expect([...ownerPhone.getTrip(tripId).unsyncedRecordIds]).toEqual([]);
   });
 
@@ -55,21 +63,7 @@ describe('saveRecords', () => {
     expect(ownerPhone.getExpenseTitles(tripId)).toEqual(['Thali']);
   });
 
-  it('lets a save from a stale form win, and records its base revision', async () => {
-    const newerEdit = buildRevision({ ...dinner, title: 'Supper' }, { updatedAt: Date.now() + 1 });
-    const { tripId, ownerPhone } = await setUpOpenTrip({ expenses: [dinner, newerEdit] });
-    const record = { ...dinner, title: 'Thali' };
-
-    await ownerPhone.actions.saveRecords(tripId, [
-      { collection: 'expenses', record, baseRevisionId: dinner.revisionId },
-    ]);
-
-    expect(ownerPhone.getTrip(tripId).records.expenses).toMatchObject([
-      { title: 'Thali', baseRevisionId: dinner.revisionId },
-    ]);
-  });
-
-  it('applies two changes of one record in their order', async () => {
+  it('applies several changes of one record in their order', async () => {
     const { tripId, ownerPhone } = await setUpOpenTrip();
     const edits = times(20, (index) => ({ ...dinner, title: `Edit ${index}` }));
 
@@ -90,13 +84,39 @@ describe('saveRecords', () => {
   it.each([
     ['shares that do not sum to the amount', { ...dinner, amountMinor: 100 }],
     ['a currency other than the trip’s', buildExpense({ currency: 'USD' })],
-  ])('queues nothing if one expense has %s', async (_description, invalidExpense) => {
+  ])('saves nothing if one expense has %s', async (_description, invalidExpense) => {
     const { tripId, ownerPhone } = await setUpOpenTrip();
 
     const save = ownerPhone.saveExpenses(tripId, buildExpense(), invalidExpense);
 
     await expect(save).rejects.toHaveProperty('failure.reason', 'invalidRequest');
     expect(ownerPhone.getExpenseTitles(tripId)).toEqual([]);
+  });
+});
+
+describe('a save whose baseRevisionId is not the current revision', () => {
+  async function saveStaleEdit() {
+    const newerEdit = buildRevision({ ...dinner, title: 'Supper' }, { updatedAt: Date.now() + 1 });
+    const scenario = await setUpOpenTrip({ expenses: [dinner, newerEdit] });
+    const record = { ...dinner, title: 'Thali' };
+    await scenario.ownerPhone.actions.saveRecords(scenario.tripId, [
+      { collection: 'expenses', record, baseRevisionId: dinner.revisionId },
+    ]);
+    return scenario;
+  }
+
+  it('replaces the current revision', async () => {
+    const { tripId, ownerPhone } = await saveStaleEdit();
+
+    expect(ownerPhone.getExpenseTitles(tripId)).toEqual(['Thali']);
+  });
+
+  it('keeps its baseRevisionId', async () => {
+    const { tripId, ownerPhone } = await saveStaleEdit();
+
+    expect(ownerPhone.getTrip(tripId).records.expenses).toMatchObject([
+      { baseRevisionId: dinner.revisionId },
+    ]);
   });
 });
 

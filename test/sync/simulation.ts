@@ -111,6 +111,12 @@ async function injectFault(device: Device, fault: ValueOf<typeof faultArbitrary>
   }
 }
 
+/** Only a kill may fail a save. Otherwise a schedule whose saves all fail would converge. */
+function assertKilled(device: Device, saveError: unknown): void {
+  if (!device.isKilled) throw saveError;
+  ignoreActionError(saveError);
+}
+
 async function launchDevices(server: FakeServer): Promise<Device[]> {
   const devices: Device[] = [];
   for (const [phoneIndex, userId] of PHONE_USER_IDS.entries()) {
@@ -156,15 +162,19 @@ export async function runSchedule(schedule: readonly Step[]) {
     if (action.type === 'save') {
       const { actions, userId } = device.phone.account;
       const title = `Step ${stepIndex}`;
-      await actions
-        .saveRecords(TRIP_ID, [buildChange(action, userId, title)])
-        .then(() => savedTitles.push(title), ignoreActionError);
+      await actions.saveRecords(TRIP_ID, [buildChange(action, userId, title)]).then(
+        () => savedTitles.push(title),
+        (error) => assertKilled(device, error),
+      );
     } else {
       await injectFault(device, action);
     }
 
-    if (microtaskCount === null) await flushTasks();
-    else for (let index = 0; index < microtaskCount; index++) await Promise.resolve();
+    if (microtaskCount === null) {
+      await flushTasks();
+    } else {
+      for (let index = 0; index < microtaskCount; index++) await Promise.resolve();
+    }
   }
 
   await recoverDevices(devices);
