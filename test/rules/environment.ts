@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import { millisecondsInDay } from 'date-fns/constants';
 import { serverTimestamp, setLogLevel } from 'firebase/firestore';
 import memoize from 'lodash/memoize';
 
@@ -32,7 +33,7 @@ export const STORED_UPDATED_AT = 1_000;
 
 /** Timestamps that the rules deny in any write. */
 export const INVALID_TIMESTAMP_CASES: FieldCase[] = [
-  ['an updatedAt over a year ahead', { updatedAt: Date.now() + 366 * 86_400_000 }],
+  ['an updatedAt over a year ahead', { updatedAt: Date.now() + 366 * millisecondsInDay }],
   ['a fractional updatedAt', { updatedAt: STORED_UPDATED_AT + 0.5 }],
   ['a syncedAt from the client', { syncedAt: new Date(0) }],
 ];

@@ -4,6 +4,7 @@ import times from 'lodash/times';
 import { MAX_SHARE_COUNT } from '@/domain/limits';
 import type { Trip } from '@/domain/schemas/documents';
 import { COLLECTION_NAMES } from '@/domain/schemas/revisions';
+import { MAX_BATCH_SIZE } from '@/sync/batches';
 
 import {
   ACTIVE_MEMBERS,
@@ -123,9 +124,10 @@ describe.each(COLLECTION_NAMES)('%s', (collectionName) => {
   });
 });
 
-describe('a batch of 50 expenses with every optional field', () => {
+describe('a batch of MAX_BATCH_SIZE expenses with every optional field', () => {
   const fields = buildRevisionFields('expenses', {
     originalAmount: ORIGINAL_AMOUNT,
+    coPayers: [{ userId: 'user-0', paidMinor: 100, originalPaidMinor: 160 }],
     shares: times(MAX_SHARE_COUNT, (index) => ({ userId: `user-${index}`, shareMinor: 900 })),
     weights: times(MAX_SHARE_COUNT, (index) => ({ userId: `user-${index}`, weight: 1 })),
     notes: 'Paid at the counter',
@@ -137,7 +139,9 @@ describe('a batch of 50 expenses with every optional field', () => {
   function commitBatch(tripPath: string) {
     const database = getDatabase('member');
     const batch = database.batch();
-    times(50, (index) => batch.set(database.doc(`${tripPath}/expenses/revision-${index}`), fields));
+    for (let index = 0; index < MAX_BATCH_SIZE; index++) {
+      batch.set(database.doc(`${tripPath}/expenses/revision-${index}`), fields);
+    }
     return batch.commit();
   }
 

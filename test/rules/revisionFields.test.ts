@@ -127,6 +127,7 @@ function tryCreate(collectionName: CollectionName, overrides: object, tripPath =
 }
 
 describe.each(COLLECTION_NAMES)('%s', (collectionName) => {
+  // trySet adds `updatedAt` to every write.
   const fields = omit(buildRevisionFields(collectionName), 'updatedAt');
 
   it.each(VALID_FIELDS[collectionName])('allows %j', async (overrides) => {

@@ -10,7 +10,10 @@ import {
   tryList,
   trySet,
   tryUpdate,
+  type Actor,
+  type Decision,
 } from './environment';
+import { buildRevisionFields } from './sampleRevisions';
 
 registerRulesEnvironment();
 
@@ -18,16 +21,16 @@ describe.each(['signInCodes', 'rateLimits'])('%s', (collectionName) => {
   const documentPath = `${collectionName}/member`;
   beforeAll(() => seedDocuments({ [documentPath]: { count: 5 } }));
 
-  it.each(allowOnly([]))('every operation is %s for %s', async (expected, actor) => {
-    const decisions = [
-      await tryGet(actor, documentPath),
-      await tryList(actor, collectionName),
-      await trySet(actor, `${collectionName}/new`, { count: 0 }),
-      await tryUpdate(actor, documentPath, { count: 0 }),
-      await tryDelete(actor, documentPath),
-    ];
-
-    expect(decisions).toEqual(Array(5).fill(expected));
+  describe.each<[string, (actor: Actor) => Promise<Decision>]>([
+    ['get', (actor) => tryGet(actor, documentPath)],
+    ['list', (actor) => tryList(actor, collectionName)],
+    ['create', (actor) => trySet(actor, `${collectionName}/new`, { count: 0 })],
+    ['update', (actor) => tryUpdate(actor, documentPath, { count: 0 })],
+    ['delete', (actor) => tryDelete(actor, documentPath)],
+  ])('%s', (_operation, tryOperation) => {
+    it.each(allowOnly([]))('is %s for %s', async (expected, actor) => {
+      expect(await tryOperation(actor)).toBe(expected);
+    });
   });
 });
 
@@ -36,10 +39,10 @@ describe('an unknown collection beneath a trip', () => {
     expect(await tryList('owner', `${await seedTrip()}/receipts`)).toBe('denied');
   });
 
-  it('denies a write by the owner', async () => {
-    expect(await trySet('owner', `${await seedTrip()}/receipts/new`, { authorId: 'owner' })).toBe(
-      'denied',
-    );
+  it('denies an otherwise valid revision by the owner', async () => {
+    const fields = buildRevisionFields('receiptCounts', { authorId: 'owner' });
+
+    expect(await trySet('owner', `${await seedTrip()}/receipts/new`, fields)).toBe('denied');
   });
 });
 

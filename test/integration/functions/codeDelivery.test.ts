@@ -7,11 +7,13 @@ import { INBOX_URL } from '../../../dev/backend/settings';
 import { requestCode } from '../../../functions/src/auth/signIn';
 import { sendCodeSms } from '../../../functions/src/auth/sms';
 import { MESSAGES } from '../../../functions/src/i18n/messages';
-import { callSignedOut, getFailure } from './support/client';
+import { callSignedOut } from './support/client';
 
 jest.mock('firebase-functions/logger');
 
-it('sends the configured SMS text through the gateway', async () => {
+const CLIENT_IP = '203.0.113.7';
+
+it('sends the configured SMS text whatever the locale', async () => {
   const contact = generatePhoneNumber();
 
   await callSignedOut('requestCode', { contact, locale: 'hi' });
@@ -57,15 +59,21 @@ it('reports an error status from the SMS gateway', async () => {
     bodyTemplate: '',
   });
 
-  const call = requestCode({ contact: generatePhoneNumber(), locale: 'en' }, 'test');
+  const call = requestCode({ contact: generatePhoneNumber(), locale: 'en' }, CLIENT_IP);
 
-  expect(await getFailure(call)).toEqual({ reason: 'deliveryFailed' });
+  await expect(call).rejects.toMatchObject({
+    failure: { reason: 'deliveryFailed' },
+    cause: { message: 'SMS gateway responded with status 404' },
+  });
 });
 
 it('reports an SMTP server that lacks the required TLS', async () => {
   process.env.SMTP_URL += '?requireTLS=true';
 
-  const call = requestCode({ contact: generateEmail(), locale: 'en' }, 'test');
+  const call = requestCode({ contact: generateEmail(), locale: 'en' }, CLIENT_IP);
 
-  expect(await getFailure(call)).toEqual({ reason: 'deliveryFailed' });
+  await expect(call).rejects.toMatchObject({
+    failure: { reason: 'deliveryFailed' },
+    cause: { code: 'ETLS' },
+  });
 });

@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { parseInviteCode } from '@/domain/invite';
 import type { Profile } from '@/domain/schemas/documents';
 import { createUser, readMember, readTrip } from '@test/emulator';
 import { buildTripDetails } from '@test/factories/documents';
 
 import { callAsUser, getFailure } from './support/client';
+
+const REQUEST_UPDATED_AT = 500;
 
 let owner: Profile;
 let tripId: string;
@@ -19,7 +23,7 @@ function callCreateTrip(caller: Profile, overrides: object = {}) {
   return callAsUser(caller, 'createTrip', {
     tripId,
     details: buildTripDetails(),
-    updatedAt: 500,
+    updatedAt: REQUEST_UPDATED_AT,
     ...overrides,
   });
 }
@@ -35,7 +39,7 @@ it("creates the trip with the request's updatedAt and version 1", async () => {
     inviteCode,
     memberIds: [owner.id],
     version: 1,
-    updatedAt: 500,
+    updatedAt: REQUEST_UPDATED_AT,
   });
 });
 
@@ -76,13 +80,13 @@ it("refuses the id of another user's trip", async () => {
 it.each([
   ['61 days', { details: buildTripDetails({ startDate: '2027-03-01', endDate: '2027-04-30' }) }],
   ['an empty name', { details: buildTripDetails({ name: '' }) }],
-  ['an updatedAt over a year ahead', { updatedAt: Date.now() * 2 }],
+  ['an updatedAt over a year ahead', { updatedAt: Date.now() + 366 * millisecondsInDay }],
 ])('refuses %s', async (_description, overrides) => {
   expect(await getFailure(callCreateTrip(owner, overrides))).toEqual({ reason: 'invalidRequest' });
 });
 
-it("dates the owner's membership from the creation on the phone", async () => {
+it("sets the owner's joinedAt to the request's updatedAt", async () => {
   await callCreateTrip(owner);
 
-  expect((await readMember(tripId, owner.id)).joinedAt).toBe(500);
+  expect((await readMember(tripId, owner.id)).joinedAt).toBe(REQUEST_UPDATED_AT);
 });

@@ -17,7 +17,7 @@ import { buildGuest } from '@test/factories/documents';
 import { deleteAccount } from '../../../functions/src/account/deletion';
 import { database } from '../../../functions/src/database';
 import { createAccount, findPersonalData, readNetBalances, type Account } from './support/account';
-import { callAsUser, callSignedOut, getFailure } from './support/client';
+import { callAsUser, callSignedOut, createSignedInClient, getFailure } from './support/client';
 import { createGroup, isPurged, obtainCode } from './support/fixtures';
 
 describe("deleting an owner's account", () => {
@@ -33,6 +33,7 @@ describe("deleting an owner's account", () => {
   });
 
   it('leaves their contact, name and UPI ID in no document', async () => {
+    // The profile, three member documents and the linked guest.
     expect(originalDataPaths).toHaveLength(5);
     expect(await findPersonalData(account)).toEqual([]);
   });
@@ -105,17 +106,17 @@ it('keeps a guest whom the user claimed without confirmation', async () => {
   expect(await readGuest(tripId, guest.id)).toEqual(guest);
 });
 
-it("refuses a join with a deleted account's token", async () => {
+it('refuses a join with an ID token from before the deletion', async () => {
   const { member, code } = await createGroup();
-  await callAsUser(member, 'deleteAccount');
+  const { callFunction } = await createSignedInClient(member);
+  await callFunction('deleteAccount');
 
-  expect(await getFailure(callAsUser(member, 'joinTrip', { code }))).toEqual({
-    reason: 'signedOut',
-  });
+  expect(await getFailure(callFunction('joinTrip', { code }))).toEqual({ reason: 'signedOut' });
 });
 
 it('erases a membership that another phone adds during the deletion', async () => {
   const { nonMember, tripId, code } = await createGroup();
+  // The join commits just before the profile is deleted.
   jest.spyOn(DocumentReference.prototype, 'delete').mockImplementationOnce(async () => {
     await callAsUser(nonMember, 'joinTrip', { code });
     return database.doc(`users/${nonMember.id}`).delete();

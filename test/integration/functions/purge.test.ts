@@ -53,7 +53,7 @@ it.each([
   expect(await hasDocument(`trips/${tripId}`)).toBe(true);
 });
 
-it("is not postponed by a member's account deletion", async () => {
+it('does not postpone a purge when a member deletes their account', async () => {
   const { member, tripId } = await createAgedGroup('deleted', 30);
   await callAsUser(member, 'deleteAccount');
 

@@ -37,11 +37,15 @@ describe('a contact at its hourly limit', () => {
     await requestCode({ contact, locale: 'en' }, 'ip-a');
   });
 
-  it('is refused from any address until the window ends', async () => {
-    expect(await tryRequestCode(contact.toUpperCase(), 'ip-b')).toEqual({
+  it('is refused from any IP address, with the time until the window ends', async () => {
+    expect(await tryRequestCode(contact, 'ip-b')).toEqual({
       reason: 'rateLimited',
       retryAfterMs: millisecondsInHour - (now % millisecondsInHour),
     });
+  });
+
+  it('is refused in another spelling', async () => {
+    expect(await tryRequestCode(contact.toUpperCase())).toMatchObject(RATE_LIMITED);
   });
 
   it('is admitted in the next window', async () => {
@@ -50,7 +54,7 @@ describe('a contact at its hourly limit', () => {
     expect(await tryRequestCode(contact)).toBeNull();
   });
 
-  it('keeps its last code valid', async () => {
+  it('keeps its last code valid after a refused request', async () => {
     await tryRequestCode(contact);
 
     const code = await readLatestCode(contact);
@@ -83,7 +87,7 @@ describe('an IP address at its hourly limit', () => {
     expect(await tryRequestCode(generateEmail(), 'ip-a')).toMatchObject(RATE_LIMITED);
   });
 
-  it('does not affect another address', async () => {
+  it('does not affect another IP address', async () => {
     expect(await tryRequestCode(generateEmail(), 'ip-b')).toBeNull();
   });
 

@@ -1,5 +1,6 @@
 import './support/serverEnvironment';
 
+import { millisecondsInMinute } from 'date-fns/constants';
 import { Timestamp } from 'firebase-admin/firestore';
 import { signInWithCustomToken } from 'firebase/auth';
 import times from 'lodash/times';
@@ -28,6 +29,12 @@ describe('a requested code', () => {
       failures.push(await getFailure(verifyCode(contact, getWrongCode(code))));
     }
     return failures;
+  }
+
+  function submitWrongCodesInParallel(attemptCount: number) {
+    return Promise.all(
+      times(attemptCount, () => getFailure(verifyCode(contact, getWrongCode(code)))),
+    );
   }
 
   beforeEach(async () => {
@@ -105,20 +112,23 @@ describe('a requested code', () => {
   });
 
   it('counts every one of 20 parallel wrong attempts', async () => {
-    const failures = await Promise.all(
-      times(20, () => getFailure(verifyCode(contact, getWrongCode(code)))),
-    );
+    await submitWrongCodesInParallel(20);
+
+    expect((await getCodeRef().get()).data()?.attemptCount).toBe(20);
+  });
+
+  it('is locked for all but at most 4 of 20 parallel wrong attempts', async () => {
+    const failures = await submitWrongCodesInParallel(20);
 
     const lockedCount = failures.filter((failure) => failure?.reason === 'codeLocked').length;
     expect(lockedCount).toBeGreaterThanOrEqual(16);
-    expect((await getCodeRef().get()).data()?.attemptCount).toBe(20);
   });
 
   it('has a lifetime of 10 minutes', async () => {
     const expiresAt = (await getCodeRef().get()).data()?.expiresAt.toMillis();
 
-    expect(expiresAt).toBeGreaterThanOrEqual(requestedAt + 600_000);
-    expect(expiresAt).toBeLessThanOrEqual(Date.now() + 600_000);
+    expect(expiresAt).toBeGreaterThanOrEqual(requestedAt + 10 * millisecondsInMinute);
+    expect(expiresAt).toBeLessThanOrEqual(Date.now() + 10 * millisecondsInMinute);
   });
 
   it('is refused after its lifetime', async () => {
@@ -139,7 +149,7 @@ describe('a requested code', () => {
     expect(failures.filter((failure) => failure === null)).toHaveLength(1);
   });
 
-  it('is refused for another contact', async () => {
+  it('is refused for a contact that requested no code', async () => {
     expect(await getFailure(verifyCode(generateEmail(), code))).toEqual({ reason: 'codeExpired' });
   });
 });

@@ -37,7 +37,7 @@ export function createEmulatorApp(ports?: EmulatorPorts): FirebaseApp {
   return app;
 }
 
-/** Signs in with a code from the local inbox. `network` only reports a state; it cuts nothing. */
+/** Signs in with a code from the local inbox. `network` reports a state and drops no connection. */
 export async function launchEmulatorPhone(
   { phoneOrEmail }: Pick<Profile, 'phoneOrEmail'>,
   ports?: EmulatorPorts,
@@ -81,6 +81,7 @@ export function waitForState(phone: Phone, predicate: (state: AccountState) => b
   });
 }
 
+/** Resolves once the outbox has no pending op. Failed ops stay in it. */
 export function waitForPush(phone: Phone): Promise<void> {
   return waitForState(phone, ({ outbox }) => outbox.every((op) => op.status === 'failed'));
 }

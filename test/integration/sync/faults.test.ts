@@ -6,6 +6,7 @@ import { ActionError } from '@/domain/actionError';
 
 import { adminAuth, adminFirestore } from '../../emulator';
 import { buildExpense, buildRevision } from '../../factories/records';
+import { FakeClock } from '../../fakes/fakeClock';
 import {
   closeEmulatorClients,
   openDownloadedTrip,
@@ -15,6 +16,9 @@ import {
 } from './emulatorPhone';
 import { setUpSharedTrip } from './sharedTrip';
 
+/** The rules deny an `updatedAt` that is more than a year ahead. */
+const EXCESSIVE_SKEW_MS = 400 * millisecondsInDay;
+
 afterEach(closeEmulatorClients);
 
 async function countExpenseDocuments(tripId: string): Promise<number> {
@@ -23,6 +27,7 @@ async function countExpenseDocuments(tripId: string): Promise<number> {
 
 it('stores a revision once when its acknowledgement is lost', async () => {
   const { tripId, memberPhone, closeMemberTrip } = await setUpSharedTrip();
+  // Ends the catch-up and the trip's listeners, which would confirm the op before its retry.
   await memberPhone.actions.syncNow();
   closeMemberTrip();
   const { backend } = memberPhone.services;
@@ -60,7 +65,7 @@ it('receives after a restart what a delayed listener had not delivered', async (
   expect(memberPhone.getExpenseTitles(tripId)).toEqual(['Bus', 'Taxi']);
 });
 
-it('makes the trip read-only on the phone of a removed member', async () => {
+it('sets the trip’s access to removed on the phone of a removed member', async () => {
   const { tripId, member, ownerPhone, memberPhone } = await setUpSharedTrip();
 
   await ownerPhone.actions.removeMember(tripId, member.id);
@@ -84,14 +89,15 @@ it('fails the outbox of a member who was removed', async () => {
 
 it('pushes a backlog except for its one invalid op', async () => {
   const { tripId, memberPhone } = await setUpSharedTrip();
-  let clockSkewMs = 0;
-  memberPhone.services.getNow = () => Date.now() + clockSkewMs;
+  const clock = new FakeClock();
+  memberPhone.services.getNow = () => clock.getNow();
   memberPhone.services.network.setOnline(false);
   await memberPhone.restartApp();
-  for (const title of ['Bus', 'Hotel', 'Taxi']) {
-    clockSkewMs = title === 'Hotel' ? 400 * millisecondsInDay : 0;
-    await memberPhone.saveExpenses(tripId, buildExpense({ title }));
-  }
+  await memberPhone.saveExpenses(tripId, buildExpense({ title: 'Bus' }));
+  clock.advanceBy(EXCESSIVE_SKEW_MS);
+  await memberPhone.saveExpenses(tripId, buildExpense({ title: 'Hotel' }));
+  clock.advanceBy(-EXCESSIVE_SKEW_MS);
+  await memberPhone.saveExpenses(tripId, buildExpense({ title: 'Taxi' }));
 
   memberPhone.services.network.setOnline(true);
   await waitForPush(memberPhone);

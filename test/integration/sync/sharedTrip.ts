@@ -11,5 +11,5 @@ export async function setUpSharedTrip() {
   ]);
   await openDownloadedTrip(ownerPhone, tripId);
   const closeMemberTrip = await openDownloadedTrip(memberPhone, tripId);
-  return { tripId, owner, member, ownerPhone, memberPhone, closeMemberTrip };
+  return { tripId, member, ownerPhone, memberPhone, closeMemberTrip };
 }

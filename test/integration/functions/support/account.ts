@@ -12,7 +12,10 @@ import { buildExpense, buildRevision } from '@test/factories/records';
 
 import { callAsUser } from './client';
 
-/** The user owns a shared trip in which they are linked to a guest, has left one and is alone in one. */
+/**
+ * Creates a user who owns `sharedTrip` and is linked to a guest in it, has left `leftTrip`, and is
+ * the only member of `soloTrip`.
+ */
 export async function createAccount() {
   // The contact, the name and the UPI ID all contain the marker.
   const marker = randomUUID();
@@ -48,7 +51,10 @@ export async function createAccount() {
 
 export type Account = Awaited<ReturnType<typeof createAccount>>;
 
-/** Searches every root collection and every collection beneath the account's trips. */
+/**
+ * Returns the paths of the documents that contain `marker`, from every root collection and every
+ * collection beneath the account's trips.
+ */
 export async function findPersonalData({
   marker,
   sharedTrip,

@@ -38,13 +38,18 @@ export function createClient() {
   return { auth, callFunction };
 }
 
+export async function createSignedInClient(user: Profile) {
+  const client = createClient();
+  await signInWithCustomToken(client.auth, await createCustomToken(user.id));
+  return client;
+}
+
 export function callSignedOut<N extends CallableName>(name: N, request?: object) {
   return createClient().callFunction(name, request);
 }
 
 export async function callAsUser<N extends CallableName>(user: Profile, name: N, request?: object) {
-  const { auth, callFunction } = createClient();
-  await signInWithCustomToken(auth, await createCustomToken(user.id));
+  const { callFunction } = await createSignedInClient(user);
   return callFunction(name, request);
 }
 
@@ -55,8 +60,9 @@ export async function getFailure(call: Promise<unknown>): Promise<ActionFailure 
     return null;
   } catch (error) {
     if (error instanceof ActionError) return error.failure;
-    if (error instanceof FunctionsError && error.details)
+    if (error instanceof FunctionsError && error.details) {
       return actionFailureSchema.parse(error.details);
+    }
     throw error;
   }
 }
