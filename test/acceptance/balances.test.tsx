@@ -1,11 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
+import { SCHEMA_VERSION } from '@/domain/schemas/revisions';
 import { buildGuest } from '@test/factories/documents';
-import { buildExpense, buildRevision, buildSettlement } from '@test/factories/records';
+import {
+  buildCoPayer,
+  buildExpense,
+  buildOriginalAmount,
+  buildRevision,
+  buildSettlement,
+} from '@test/factories/records';
 
-import { openTrip, pressButton } from './support/actions';
-import { applyEvent, launchSignedIn } from './support/app';
+import { pressButton, pressControl } from './support/actions';
+import { applyEvent, setOnline } from './support/app';
 import { getCard, openBalances, pressCardButton, seedLedger } from './support/balances';
+import { openUndownloadedTrip } from './support/offline';
 
 describe('Balances', () => {
   it('check 6: suggests B→A ₹300 and C→A ₹300 after A paid ₹900 for three', async () => {
@@ -51,7 +59,7 @@ describe('Balances', () => {
 
   it('replaces the balances with an update notice after a revision from a newer app', async () => {
     const group = seedLedger();
-    const revision = { ...buildRevision(buildExpense()), schemaVersion: 2 };
+    const revision = { ...buildRevision(buildExpense()), schemaVersion: SCHEMA_VERSION + 1 };
     group.server.addDocuments(group.trip.id, 'expenses', [revision]);
 
     await openBalances('asha', group);
@@ -61,13 +69,10 @@ describe('Balances', () => {
   });
 
   it('says that a trip is not on this phone if it went offline before the download', async () => {
-    const { server, asha } = seedLedger();
-    const { backend, network } = await launchSignedIn(server, asha);
-    jest.spyOn(backend, 'listenToRevisions').mockReturnValue(() => undefined);
-    await applyEvent(() => server.addTrip([asha], { name: 'Goa' }));
-    await applyEvent(() => network.setOnline(false));
+    const services = await openUndownloadedTrip('listenToRevisions');
+    await setOnline(services, false);
 
-    await openTrip('Balances', 'Goa');
+    await pressControl('tab', 'Balances');
 
     expect(screen.getByText('This trip isn’t on this phone yet')).toBeOnTheScreen();
   });
@@ -179,21 +184,12 @@ describe('Balance explanation', () => {
     ['a refund', buildExpense({ expenseType: 'refund' }), 'received ₹900 · share ₹300'],
     [
       'several payers',
-      buildExpense({
-        coPayers: [{ userId: 'user-b', paidMinor: 20_000, originalPaidMinor: null }],
-      }),
+      buildExpense({ coPayers: [buildCoPayer('user-b', 20_000)] }),
       'paid ₹700 · share ₹300',
     ],
     [
       'a foreign amount',
-      buildExpense({
-        originalAmount: {
-          currency: 'NPR',
-          amountMinor: 144_000,
-          exchangeRate: '1.6',
-          rateBaseCurrency: 'INR',
-        },
-      }),
+      buildExpense({ originalAmount: buildOriginalAmount() }),
       '14 Mar · NPR 1,440 = ₹900',
     ],
   ])('explains %s', async (_description, expense, expectedText) => {

@@ -6,7 +6,7 @@ import { buildExpense, buildRevision } from '@test/factories/records';
 import type { FakeServices } from '@test/fakes/fakeServices';
 
 import { pressButton, pressControl } from './support/actions';
-import { applyEvent, createSignedInPhone, launchApp, seedTrip } from './support/app';
+import { createSignedInPhone, launchApp, seedTrip, setOnline } from './support/app';
 
 const DELETE_LABEL = 'Delete my account and data';
 
@@ -81,7 +81,7 @@ describe('Before deletion', () => {
   it('is disabled offline', async () => {
     const { services } = await openDeletion();
 
-    await applyEvent(() => services.network.setOnline(false));
+    await setOnline(services, false);
 
     expect(screen.getByRole('button', { name: DELETE_LABEL })).toBeDisabled();
   });

@@ -1,10 +1,15 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { splitByWeights } from '@/domain/splits';
-import { buildExpense, buildRevision } from '@test/factories/records';
+import {
+  buildCoPayer,
+  buildExpense,
+  buildOriginalAmount,
+  buildRevision,
+} from '@test/factories/records';
 
 import { pressButton } from './support/actions';
-import { applyEvent } from './support/app';
+import { applyEvent, setOnline } from './support/app';
 import { openExpenseList } from './support/expenseList';
 
 const EDIT_CONTROLS = { name: /^(Edit|Delete|Add a refund)$/ };
@@ -31,6 +36,7 @@ describe('Expense detail', () => {
     await openDetail({ amountMinor: 10_000 });
 
     expect(getShareRow('You')).toHaveTextContent(/₹33\.34/);
+    expect(getShareRow('Rohan')).toHaveTextContent(/₹33\.33/);
     expect(getShareRow('Mitali')).toHaveTextContent(/₹33\.33/);
   });
 
@@ -52,9 +58,7 @@ describe('Expense detail', () => {
   );
 
   it('shows the amount that a co-payer paid', async () => {
-    await openDetail({
-      coPayers: [{ userId: 'user-b', paidMinor: 25_000, originalPaidMinor: null }],
-    });
+    await openDetail({ coPayers: [buildCoPayer('user-b', 25_000)] });
 
     expect(screen.getByText('₹250')).toBeOnTheScreen();
   });
@@ -66,9 +70,7 @@ describe('Expense detail', () => {
   ] as const)(
     'shows a foreign amount with the rate %s per %s',
     async (exchangeRate, rateBaseCurrency, expectedText) => {
-      await openDetail({
-        originalAmount: { currency: 'NPR', amountMinor: 144_000, exchangeRate, rateBaseCurrency },
-      });
+      await openDetail({ originalAmount: buildOriginalAmount({ exchangeRate, rateBaseCurrency }) });
 
       expect(screen.getByText(expectedText)).toBeOnTheScreen();
     },
@@ -136,7 +138,7 @@ describe('Deleting an expense', () => {
 
   it('marks an expense that was restored offline as unsynced', async () => {
     const { services } = await openDetail();
-    await applyEvent(() => services.network.setOnline(false));
+    await setOnline(services, false);
     await pressButton('Delete');
 
     await pressButton('Undo');

@@ -6,13 +6,13 @@ import { buildExpense, buildRevision } from '@test/factories/records';
 import { enterText, openTrip, pressButton } from './support/actions';
 import { launchSignedIn, seedTrip } from './support/app';
 
-/** Opens the detail screen of `expense` and returns a reader of the server's revisions. */
+/** Opens the detail screen of `expense` as Asha. */
 async function openExpense(expense: Expense, { server, trip, asha } = seedTrip()) {
   server.addRevisions(trip.id, { expenses: [buildRevision(expense)] });
   await launchSignedIn(server, asha);
   await openTrip('Expenses');
   await pressButton(new RegExp(expense.title));
-  return () => server.readRevisions(trip.id, 'expenses');
+  return { server, trip, readRevisions: () => server.readRevisions(trip.id, 'expenses') };
 }
 
 describe('Edit expense', () => {
@@ -20,7 +20,7 @@ describe('Edit expense', () => {
     const group = seedTrip();
     group.server.addGuest(group.trip.id, { displayName: 'Dadi' });
     group.server.addGuest(group.trip.id, { displayName: 'Dadu' });
-    const readRevisions = await openExpense(
+    const { readRevisions } = await openExpense(
       buildExpense({ participantIds: ['user-b', 'user-c'] }),
       group,
     );
@@ -36,12 +36,13 @@ describe('Edit expense', () => {
     ]);
   });
 
-  it('writes no revision if nothing changed', async () => {
-    const readRevisions = await openExpense(buildExpense());
+  it('closes without a new revision if nothing changed', async () => {
+    const { readRevisions } = await openExpense(buildExpense());
     await pressButton('Edit');
 
     await pressButton('Save');
 
+    expect(screen.queryByRole('heading', { name: 'Edit expense' })).toBeNull();
     expect(readRevisions()).toHaveLength(1);
   });
 
@@ -49,7 +50,7 @@ describe('Edit expense', () => {
     const group = seedTrip();
     group.server.callFunction('user-c', 'leaveTrip', { tripId: group.trip.id });
     const expense = buildExpense({ amountMinor: 60_000, payerId: 'user-c' });
-    const readRevisions = await openExpense(expense, group);
+    const { readRevisions } = await openExpense(expense, group);
     await pressButton('Edit');
     await enterText('Title', 'Late dinner');
 
@@ -59,7 +60,9 @@ describe('Edit expense', () => {
   });
 
   it("starts a refund from the original expense's split", async () => {
-    const readRevisions = await openExpense(buildExpense({ participantIds: ['user-b', 'user-c'] }));
+    const { readRevisions } = await openExpense(
+      buildExpense({ participantIds: ['user-b', 'user-c'] }),
+    );
     await pressButton('Add a refund');
     await enterText('Amount', '300');
 
@@ -74,14 +77,16 @@ describe('Edit expense', () => {
     });
   });
 
-  it('keeps an over-long note in the form, with the limit', async () => {
+  it('refuses a note of 501 characters without truncating it', async () => {
+    const note = 'x'.repeat(501);
     await openExpense(buildExpense());
     await pressButton('Edit');
     await pressButton('Add a note');
-    await enterText('Note', 'x'.repeat(501));
+    await enterText('Note', note);
 
     await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Keep it within 500 characters.');
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue(note);
   });
 });

@@ -1,22 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { parseLocalDate } from '@/domain/dates';
-import type { TripDetails } from '@/domain/schemas/documents';
+import type { Expense } from '@/domain/schemas/records';
 
-import { enterText, openTrip, pressButton, pressControl } from './support/actions';
-import { applyEvent, launchSignedIn, seedTrip } from './support/app';
+import { enterText, pressButton, pressControl, pressThreeTimes } from './support/actions';
+import { openExpenseList } from './support/expenseList';
 import { addExpense, fillExpense } from './support/expenses';
 
-async function openExpenses(tripOverrides: Partial<TripDetails> = {}) {
-  const { server, trip, asha } = seedTrip(tripOverrides);
-  await launchSignedIn(server, asha);
-  await openTrip('Expenses');
-  const readExpenses = () => server.readRevisions(trip.id, 'expenses');
-  const readShares = () =>
-    readExpenses()
-      .at(-1)
-      ?.shares.map(({ shareMinor }) => shareMinor);
-  return { readExpenses, readShares };
+/** Returns the `shareMinor` values of the last of `expenses`. */
+function listLatestShares(expenses: readonly Expense[]) {
+  return expenses.at(-1)?.shares.map(({ shareMinor }) => shareMinor);
 }
 
 async function enterSplit(mode: 'Custom' | 'Shares' | 'Percent', texts: Record<string, string>) {
@@ -33,23 +26,25 @@ async function selectNepaleseRupees() {
 
 describe('Even split', () => {
   it('check 4: splits ₹100 among 3 as 3334, 3333 and 3333 paise', async () => {
-    const { readShares } = await openExpenses();
+    const { readExpenses } = await openExpenseList();
 
     await addExpense('Chai', '100.00');
 
-    expect(readShares()).toEqual([3334, 3333, 3333]);
+    expect(listLatestShares(readExpenses())).toEqual([3334, 3333, 3333]);
   });
 
   it('shows no decimals for yen', async () => {
-    await openExpenses({ currency: 'JPY' });
+    await openExpenseList([], 'asha', { currency: 'JPY' });
 
     await fillExpense('Ramen', '1,000');
 
     expect(screen.getByRole('checkbox', { name: 'You' })).toHaveTextContent(/¥334$/);
   });
+});
 
+describe('New expense', () => {
   it('dates an expense at 00:45 with the local date', async () => {
-    const { readExpenses } = await openExpenses();
+    const { readExpenses } = await openExpenseList();
     jest.setSystemTime(parseLocalDate('2027-05-12', '00:45'));
 
     await addExpense('Maggi', '60');
@@ -58,7 +53,7 @@ describe('Even split', () => {
   });
 
   it('saves the chosen payer, date and category', async () => {
-    const { readExpenses } = await openExpenses();
+    const { readExpenses } = await openExpenseList();
     await fillExpense('Hotel advance', '900');
     await pressButton('You paid');
     await pressControl('radio', 'Rohan');
@@ -74,11 +69,10 @@ describe('Even split', () => {
   });
 
   it('saves one record for three taps on Save', async () => {
-    const { readExpenses } = await openExpenses();
+    const { readExpenses } = await openExpenseList();
     await fillExpense('Chai', '60');
-    const saveButton = screen.getByRole('button', { name: 'Save' });
 
-    await applyEvent(() => [1, 2, 3].forEach(() => fireEvent.press(saveButton)));
+    await pressThreeTimes(screen.getByRole('button', { name: 'Save' }));
 
     expect(readExpenses()).toHaveLength(1);
   });
@@ -89,7 +83,7 @@ describe('Amount', () => {
     ['1', 100],
     ['₹1,00,00,000', 1_000_000_000],
   ])('saves %s', async (amountText, amountMinor) => {
-    const { readExpenses } = await openExpenses();
+    const { readExpenses } = await openExpenseList();
 
     await addExpense('Chai', amountText);
 
@@ -104,17 +98,18 @@ describe('Amount', () => {
     ['-5', 'Leave out the minus sign.'],
     ['', 'Enter an amount.'],
   ])('refuses %j with its cause', async (amountText, expectedMessage) => {
-    await openExpenses();
+    const { readExpenses } = await openExpenseList();
 
     await addExpense('Chai', amountText);
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+    expect(readExpenses()).toEqual([]);
   });
 });
 
 describe('Custom split', () => {
   it('check 5: disables Save and shows "remaining ₹50.00" at ₹450 of ₹500', async () => {
-    await openExpenses();
+    await openExpenseList();
     await fillExpense('Chai and momos', '500');
 
     await enterSplit('Custom', { Asha: '150', Rohan: '200', Mitali: '100' });
@@ -124,7 +119,7 @@ describe('Custom split', () => {
   });
 
   it('disables Save at ₹0.01 over', async () => {
-    await openExpenses();
+    await openExpenseList();
     await fillExpense('Lunch', '750');
 
     await enterSplit('Custom', { Asha: '250', Rohan: '250', Mitali: '250.01' });
@@ -134,7 +129,7 @@ describe('Custom split', () => {
   });
 
   it('enables Save when nothing remains', async () => {
-    await openExpenses();
+    await openExpenseList();
     await fillExpense('Lunch', '300.30');
 
     await enterSplit('Custom', { Asha: '100.10', Rohan: '200.20' });
@@ -146,7 +141,7 @@ describe('Custom split', () => {
 
 describe('Shares and percentages', () => {
   it('starts from the weights last used in the trip', async () => {
-    const { readShares } = await openExpenses();
+    const { readExpenses } = await openExpenseList();
     await fillExpense('Hotel', '1000');
     await pressControl('tab', 'Shares');
     await pressButton('One more share for Asha');
@@ -156,11 +151,11 @@ describe('Shares and percentages', () => {
 
     await pressButton('Save');
 
-    expect(readShares()).toEqual([20_000, 10_000, 10_000]);
+    expect(listLatestShares(readExpenses())).toEqual([20_000, 10_000, 10_000]);
   });
 
   it('counts the remaining percentage', async () => {
-    await openExpenses();
+    await openExpenseList();
     await fillExpense('Van', '1000');
 
     await enterSplit('Percent', { Asha: '50', Rohan: '37.5' });
@@ -171,7 +166,7 @@ describe('Shares and percentages', () => {
 
 describe('Several payers', () => {
   it("saves a co-payer's amount", async () => {
-    const { readExpenses } = await openExpenses();
+    const { readExpenses } = await openExpenseList();
     await fillExpense('Van', '33,000');
     await pressButton('Add a payer');
     await pressControl('radio', 'Rohan');
@@ -195,15 +190,15 @@ describe('Another currency', () => {
   }
 
   it('splits NPR 302 at 1.6 as ₹63.13, ₹63.12 and ₹62.50', async () => {
-    const { readShares } = await openExpenses();
+    const { readExpenses } = await openExpenseList();
 
     await addNepaleseExpense();
 
-    expect(readShares()).toEqual([6313, 6312, 6250]);
+    expect(listLatestShares(readExpenses())).toEqual([6313, 6312, 6250]);
   });
 
   it('takes the amount charged as the total', async () => {
-    const { readExpenses } = await openExpenses();
+    const { readExpenses } = await openExpenseList();
     await fillExpense('Momos', '302');
     await selectNepaleseRupees();
     await pressControl('tab', 'Amount charged');
@@ -215,7 +210,7 @@ describe('Another currency', () => {
   });
 
   it('accepts a rate in the other direction', async () => {
-    await openExpenses();
+    await openExpenseList();
     await fillExpense('Tea', '160');
     await selectNepaleseRupees();
     await pressButton('Swap the currencies');
@@ -226,12 +221,37 @@ describe('Another currency', () => {
   });
 
   it('offers the stored rate for the next expense', async () => {
-    await openExpenses();
+    await openExpenseList();
     await addNepaleseExpense();
     await fillExpense('Tea', '160');
 
     await selectNepaleseRupees();
 
     expect(screen.getByText('Counts as ₹100 in this trip')).toBeOnTheScreen();
+  });
+});
+
+describe('Full disk', () => {
+  async function saveOnFullDisk() {
+    const scenario = await openExpenseList();
+    scenario.services.keyValueStore.isFull = true;
+    await addExpense('Tea', '60');
+    return scenario;
+  }
+
+  it('keeps the form open with an error', async () => {
+    await saveOnFullDisk();
+
+    expect(screen.getByText(/Couldn’t save on this phone/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Tea');
+  });
+
+  it('saves the expense once when space is available again', async () => {
+    const { services, readExpenses } = await saveOnFullDisk();
+    services.keyValueStore.isFull = false;
+
+    await pressButton('Save');
+
+    expect(readExpenses()).toMatchObject([{ title: 'Tea' }]);
   });
 });

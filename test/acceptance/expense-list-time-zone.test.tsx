@@ -13,6 +13,7 @@ const environment = runInThisContext('process.env') as NodeJS.ProcessEnv;
 describe('An expense dated 1 June, viewed in Toronto', () => {
   beforeAll(() => {
     environment.TZ = 'America/Toronto';
+    // Verifies that the zone applies: midnight UTC on 1 June is 31 May in Toronto.
     expect(new Date('2027-06-01').getDate()).toBe(31);
   });
 

@@ -3,11 +3,17 @@ import times from 'lodash/times';
 
 import { MAX_EXPENSE_COUNT } from '@/domain/limits';
 import * as portions from '@/domain/spending/portions';
-import { buildExpense, buildRevision, buildSettlement } from '@test/factories/records';
+import {
+  buildCoPayer,
+  buildExpense,
+  buildRevision,
+  buildSettlement,
+} from '@test/factories/records';
 
 import { enterText, pressButton, pressControl } from './support/actions';
 import { applyEvent } from './support/app';
 import { openExpenseList } from './support/expenseList';
+import { listTexts } from './support/queries';
 
 const dinner = buildExpense();
 const taxi = buildExpense({
@@ -21,10 +27,6 @@ const taxi = buildExpense({
 
 function getButton(name: RegExp) {
   return screen.getByRole('button', { name });
-}
-
-function listTexts(pattern: RegExp) {
-  return screen.queryAllByText(pattern).flatMap((element) => element.children);
 }
 
 function listTitles() {
@@ -69,7 +71,7 @@ describe('Expense list', () => {
     ],
     [
       'several payers',
-      { coPayers: [{ userId: 'user-b', paidMinor: 40_000, originalPaidMinor: null }] },
+      { coPayers: [buildCoPayer('user-b', 40_000)] },
       /2 people paid.*you lent ₹200/,
     ],
     [
@@ -83,7 +85,7 @@ describe('Expense list', () => {
     expect(getButton(/Dinner/)).toHaveTextContent(expectedText);
   });
 
-  it('leaves a repayment out of the trip total', async () => {
+  it('excludes a settlement from the trip total', async () => {
     const { server, trip } = await openExpenseList([dinner]);
 
     await applyEvent(() =>

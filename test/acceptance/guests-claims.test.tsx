@@ -23,10 +23,28 @@ function seedLateMember(claimState: 'none' | 'unconfirmed' | 'confirmed') {
   server.updateMember(trip.id, gurpreet.id, {
     claimedGuestId: claimState === 'none' ? null : guest.id,
   });
-  return { ...group, gurpreet, guest };
+  return {
+    ...group,
+    gurpreet,
+    guest,
+    /** Returns the ids of those who share the latest expense on the server. */
+    readSharerIds: () =>
+      server
+        .readRevisions(trip.id, 'expenses')
+        .at(-1)
+        ?.shares.map(({ userId }) => userId),
+  };
 }
 
 describe('A member who joined after a guest was added', () => {
+  it('is asked whether they were added by name', async () => {
+    const { server, gurpreet } = seedLateMember('none');
+
+    await launchTripHome(server, gurpreet);
+
+    expect(screen.getByText(SUGGESTION)).toBeOnTheScreen();
+  });
+
   it('claims the guest from the trip home', async () => {
     const { server, gurpreet } = seedLateMember('none');
     await launchTripHome(server, gurpreet);
@@ -53,14 +71,14 @@ describe('A member who joined after a guest was added', () => {
     });
   });
 
-  it('has one share of a new expense while the claim is unconfirmed', async () => {
-    const { server, trip, gurpreet } = seedLateMember('unconfirmed');
+  it('shares a new expense without the guest while the claim is unconfirmed', async () => {
+    const { server, gurpreet, readSharerIds } = seedLateMember('unconfirmed');
     await launchTripHome(server, gurpreet);
     await pressControl('tab', 'Expenses');
 
     await addExpense('Chai', '400');
 
-    expect(server.readRevisions(trip.id, 'expenses').at(-1)?.shares).toHaveLength(4);
+    expect(readSharerIds()).toEqual(['user-a', 'user-b', 'user-c', gurpreet.id]);
   });
 
   it('sees that the claim was declined', async () => {
@@ -73,26 +91,14 @@ describe('A member who joined after a guest was added', () => {
   });
 
   it('shares a new expense with the guest after a decline', async () => {
-    const { server, trip, gurpreet, guest } = seedLateMember('unconfirmed');
+    const { server, trip, gurpreet, guest, readSharerIds } = seedLateMember('unconfirmed');
     server.addGuest(trip.id, { ...guest, declinedUserIds: [gurpreet.id] });
     await launchTripHome(server, gurpreet);
     await pressControl('tab', 'Expenses');
 
     await addExpense('Chai', '500');
 
-    expect(server.readRevisions(trip.id, 'expenses').at(-1)?.shares).toHaveLength(5);
-  });
-
-  it('is flagged to the reviewer for an expense that counts both names', async () => {
-    const { server, trip, gurpreet, guest, rohan } = seedLateMember('unconfirmed');
-    server.addRevisions(trip.id, {
-      expenses: [buildRevision(buildExpense({ participantIds: [guest.id, gurpreet.id] }))],
-    });
-    await launchTripHome(server, rohan);
-
-    await pressButton('Answer');
-
-    expect(screen.getByText(/Both names share 1 expense/)).toBeOnTheScreen();
+    expect(readSharerIds()).toEqual(['user-a', 'user-b', 'user-c', guest.id, gurpreet.id]);
   });
 
   it('is not asked again after a dismissal and a restart', async () => {
@@ -138,6 +144,26 @@ describe('A member who joined after a guest was added', () => {
 });
 
 describe('Reviewing a claim', () => {
+  it("is offered to the guest's owner", async () => {
+    const { server, rohan } = seedLateMember('unconfirmed');
+
+    await launchTripHome(server, rohan);
+
+    expect(screen.getByText(REVIEW_PROMPT)).toBeOnTheScreen();
+  });
+
+  it('warns of an expense that both the member and the guest share', async () => {
+    const { server, trip, gurpreet, guest, rohan } = seedLateMember('unconfirmed');
+    server.addRevisions(trip.id, {
+      expenses: [buildRevision(buildExpense({ participantIds: [guest.id, gurpreet.id] }))],
+    });
+    await launchTripHome(server, rohan);
+
+    await pressButton('Answer');
+
+    expect(screen.getByText(/Both names share 1 expense/)).toBeOnTheScreen();
+  });
+
   it("gives the guest's balance to the member on confirmation", async () => {
     const { server, rohan, gurpreet } = seedLateMember('unconfirmed');
     await launchTripHome(server, rohan);

@@ -1,13 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 
 import { MAX_PARTICIPANT_COUNT } from '@/domain/limits';
 import type { Guest } from '@/domain/schemas/documents';
 import { buildExpense, buildRevision } from '@test/factories/records';
 
-import { enterText, pressButton, pressControl } from './support/actions';
-import { applyEvent, seedTrip } from './support/app';
-import { launchMembers, listSheetButtons, selectParticipantAction } from './support/members';
+import { enterText, pressButton, pressControl, pressThreeTimes } from './support/actions';
+import { applyEvent, seedTrip, setOnline } from './support/app';
+import { launchMembers, selectParticipantAction } from './support/members';
+import { listSheetButtons, listTexts } from './support/queries';
 
 async function enterNewGuest(name: string, group = seedTrip()) {
   const services = await launchMembers(group.server, group.rohan);
@@ -46,7 +47,7 @@ describe('Adding a guest', () => {
 
   it('shows the guest as unsynced while offline', async () => {
     const { services } = await enterNewGuest('Dadi');
-    await applyEvent(() => services.network.setOnline(false));
+    await setOnline(services, false);
 
     await pressButton('Save');
 
@@ -80,9 +81,8 @@ describe('Adding a guest', () => {
 
   it.each(['Save', 'Add another'])('saves one guest for three taps on %s', async (name) => {
     const { server, trip } = await enterNewGuest('Dadi');
-    const button = screen.getByRole('button', { name });
 
-    await applyEvent(() => times(3, () => void fireEvent.press(button)));
+    await pressThreeTimes(screen.getByRole('button', { name }));
 
     expect(server.readGuests(trip.id)).toHaveLength(1);
   });
@@ -184,6 +184,7 @@ describe('Removing a guest', () => {
     await pressButton('Remove');
 
     expect(screen.getByRole('heading', { name: 'Past members' })).toBeOnTheScreen();
+    expect(listTexts(/^(Dadi|Past members)$/)).toEqual(['Past members', 'Dadi']);
   });
 
   it('can be reversed from the past members', async () => {

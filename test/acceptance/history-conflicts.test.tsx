@@ -5,15 +5,16 @@ import { buildExpense, buildRevision } from '@test/factories/records';
 import * as headless from '@test/sync/scenario';
 
 import { enterText, openTrip, pressButton } from './support/actions';
-import { applyEvent, restartApp } from './support/app';
-import { openExpenses } from './support/offline';
+import { applyEvent, restartApp, setOnline } from './support/app';
+import { openTripWithRevisions } from './support/history';
 
 const NOTICE = 'Rohan’s change to “Dinner” replaced yours.';
 const dinner = buildRevision(buildExpense({ title: 'Dinner', amountMinor: 90_000 }));
 
 /** Asha has the expense open offline. Rohan's phone is online. */
 async function openDinnerOffline() {
-  const scenario = await openExpenses({ revisions: { expenses: [dinner] }, isOnline: false });
+  const scenario = await openTripWithRevisions({ expenses: [dinner] });
+  await setOnline(scenario.services, false);
   const rohanPhone = await headless.launchSignedIn(scenario.server, scenario.rohan);
   await headless.openTrip(rohanPhone, scenario.trip.id);
   await pressButton('Dinner');
@@ -29,7 +30,7 @@ describe('Asha corrects the amount offline, and Rohan later corrects the title',
     await pressButton('Save');
     await pressButton('Back');
     await applyEvent(() => rohanPhone.saveExpenses(trip.id, { ...dinner, title: 'Thali' }));
-    await applyEvent(() => services.network.setOnline(true));
+    await setOnline(services, true);
     return scenario;
   }
 
@@ -42,7 +43,7 @@ describe('Asha corrects the amount offline, and Rohan later corrects the title',
     ]);
   });
 
-  it('tells Asha', async () => {
+  it('notifies Asha that her edit was replaced', async () => {
     await syncConcurrentEdits();
 
     expect(screen.getByText(NOTICE)).toBeOnTheScreen();
@@ -96,7 +97,7 @@ it('shows no notice when both phones delete the expense', async () => {
   await pressButton('Delete');
   await applyEvent(() => rohanPhone.deleteExpense(trip.id, dinner));
 
-  await applyEvent(() => services.network.setOnline(true));
+  await setOnline(services, true);
 
   expect(server.readRevisions(trip.id, 'expenses')).toHaveLength(3);
   expect(screen.queryByText(NOTICE)).toBeNull();
@@ -108,7 +109,7 @@ it('combines several replaced edits in one notice', async () => {
     ...buildConcurrentEdits(base, { notes: 'Tip' }, { authorId: 'user-b', title: 'Thali' }),
   ]);
 
-  await openExpenses({ revisions: { expenses } });
+  await openTripWithRevisions({ expenses });
 
   expect(screen.getByText('2 of your changes were replaced.')).toBeOnTheScreen();
 });

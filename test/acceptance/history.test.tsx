@@ -10,9 +10,9 @@ import {
   buildSettlement,
 } from '@test/factories/records';
 
-import { pressButton, pressControl } from './support/actions';
+import { pressButton, pressControl, selectTripAction } from './support/actions';
 import { applyEvent } from './support/app';
-import { openExpenses } from './support/offline';
+import { openTripWithRevisions } from './support/history';
 
 const updatedAt = parseLocalDate('2027-03-14', '09:05').getTime();
 const taxi = buildRevision(
@@ -25,14 +25,13 @@ const taxiTombstone = buildEdit(taxi, { authorId: 'user-c', deleted: true });
 const activity = buildRevision(buildActivity({ title: 'Key Monastery' }), { updatedAt });
 
 async function openRecentChanges(revisions: Partial<RevisionLists>) {
-  await openExpenses({ revisions });
-  await pressButton('Trip options');
-  await pressButton('Recent changes');
+  await openTripWithRevisions(revisions);
+  await selectTripAction('Recent changes');
 }
 
 describe('Expense history', () => {
   async function openEditedExpense() {
-    const scenario = await openExpenses({ revisions: { expenses: [taxi, taxiEdit] } });
+    const scenario = await openTripWithRevisions({ expenses: [taxi, taxiEdit] });
     await pressButton('Taxi');
     return scenario;
   }

@@ -1,11 +1,17 @@
-import QRCode from 'react-native-qrcode-svg';
-
 import { screen } from '@testing-library/react-native';
+import QRCode from 'react-native-qrcode-svg';
 
 import { createFakeServices } from '@test/fakes/fakeServices';
 
-import { enterText, openTrip, pressButton } from './support/actions';
-import { applyEvent, launchApp, launchSignedIn, restartApp, seedTrip } from './support/app';
+import { enterText, openTrip, pressButton, signIn } from './support/actions';
+import {
+  applyEvent,
+  launchApp,
+  launchSignedIn,
+  restartApp,
+  seedTrip,
+  setOnline,
+} from './support/app';
 
 async function openInvite(userName: 'asha' | 'rohan') {
   const group = seedTrip();
@@ -57,12 +63,14 @@ describe('Invite', () => {
   });
 
   it('lets the owner replace the link', async () => {
-    const { trip } = await openInvite('asha');
+    const { server, trip } = await openInvite('asha');
     await pressButton('Make a new link');
 
     await pressButton('Replace link');
 
-    expect(screen.getByText(/^Invite code/)).not.toHaveTextContent(new RegExp(trip.inviteCode));
+    const newCode = server.readTrip(trip.id).inviteCode;
+    expect(newCode).not.toBe(trip.inviteCode);
+    expect(screen.getByText(`Invite code ${newCode}`)).toBeOnTheScreen();
   });
 
   it('does not offer a member to replace the link', async () => {
@@ -93,17 +101,14 @@ describe('Join', () => {
 
   it('resumes a link that was opened while signed out, across a restart', async () => {
     const { server, trip } = seedTrip();
-    const { phoneOrEmail } = server.addUser();
     const services = createFakeServices(server);
     services.links.getInitialUrl.mockResolvedValueOnce(
       `https://kafila.example/join/${trip.inviteCode}`,
     );
     await launchApp(services);
     await restartApp(services);
-    await enterText('Phone number or e-mail', phoneOrEmail);
-    await pressButton('Send code');
 
-    await enterText('Sign-in code', server.readLatestCode(phoneOrEmail));
+    await signIn(server, server.addUser());
 
     expect(await screen.findByRole('heading', { name: 'Spiti Valley' })).toBeOnTheScreen();
   });
@@ -160,7 +165,7 @@ describe('Join', () => {
 
   it('says that joining needs a network', async () => {
     const { services, trip } = await launchAsNonMember();
-    await applyEvent(() => services.network.setOnline(false));
+    await setOnline(services, false);
 
     await submitInvite(trip.inviteCode);
 
@@ -169,10 +174,10 @@ describe('Join', () => {
 
   it('joins when the network returns', async () => {
     const { server, services, trip, profile } = await launchAsNonMember();
-    await applyEvent(() => services.network.setOnline(false));
+    await setOnline(services, false);
     await submitInvite(trip.inviteCode);
 
-    await applyEvent(() => services.network.setOnline(true));
+    await setOnline(services, true);
 
     expect(server.readTrip(trip.id).memberIds).toContain(profile.id);
   });

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildActivity, buildRevision } from '@test/factories/records';
 
-import { enterText, pressButton, pressControl } from './support/actions';
+import { enterText, pressButton, pressControl, pressThreeTimes } from './support/actions';
 import { applyEvent } from './support/app';
 import { openItinerary, pickTime } from './support/itinerary';
 
@@ -92,6 +92,7 @@ describe('Activity edit', () => {
 
   it('clears the time error when the activity ends on a later day', async () => {
     await openOvernightActivity();
+    expect(screen.getByRole('alert')).toBeOnTheScreen();
 
     await enableLaterEnd();
 
@@ -109,9 +110,8 @@ describe('Activity edit', () => {
 
   it('saves one record for three taps', async () => {
     const { readNewRevisions } = await openNewActivity();
-    const saveButton = screen.getByRole('button', { name: 'Save' });
 
-    await applyEvent(() => [1, 2, 3].forEach(() => fireEvent.press(saveButton)));
+    await pressThreeTimes(screen.getByRole('button', { name: 'Save' }));
 
     expect(readNewRevisions()).toHaveLength(1);
   });
@@ -127,11 +127,12 @@ describe('Activity edit', () => {
     ]);
   });
 
-  it('writes no revision for an unchanged form', async () => {
+  it('closes without a new revision if nothing changed', async () => {
     const { readNewRevisions } = await openSavedActivity();
 
     await pressButton('Save');
 
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
     expect(readNewRevisions()).toEqual([]);
   });
 

@@ -3,8 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { buildExpense, buildRevision } from '@test/factories/records';
 
 import { pressButton, pressControl } from './support/actions';
-import { applyEvent, launchSignedIn, seedTrip } from './support/app';
-import { launchMembers, listSheetButtons, selectParticipantAction } from './support/members';
+import { applyEvent, seedTrip, setOnline } from './support/app';
+import { launchMembers, selectParticipantAction } from './support/members';
+import { openUndownloadedTrip } from './support/offline';
+import { listSheetButtons, listTexts } from './support/queries';
 
 /** Asha has paid ₹900 for all three. */
 async function openMembers(userName: 'asha' | 'rohan') {
@@ -23,9 +25,7 @@ describe('Members', () => {
   it('lists the members with their roles in join order', async () => {
     await openMembers('rohan');
 
-    const texts = screen.getAllByText(/^(Asha|Rohan \(you\)|Mitali|Owner|Member)$/);
-
-    expect(texts.flatMap(({ children }) => children)).toEqual([
+    expect(listTexts(/^(Asha|Rohan \(you\)|Mitali|Owner|Member)$/)).toEqual([
       'Asha',
       'Owner',
       'Rohan (you)',
@@ -75,11 +75,7 @@ describe('Members', () => {
 
 describe('Members that are not downloaded', () => {
   async function openUndownloadedMembers() {
-    const { server, asha, rohan } = seedTrip();
-    const services = await launchSignedIn(server, rohan);
-    jest.spyOn(services.backend, 'listenToMembers').mockReturnValue(() => undefined);
-    await applyEvent(() => server.addTrip([asha, rohan], { name: 'Goa' }));
-    await pressButton('Goa');
+    const services = await openUndownloadedTrip('listenToMembers');
     await pressButton('Members');
     return services;
   }
@@ -93,7 +89,7 @@ describe('Members that are not downloaded', () => {
   it('ask for a network while offline', async () => {
     const services = await openUndownloadedMembers();
 
-    await applyEvent(() => services.network.setOnline(false));
+    await setOnline(services, false);
 
     expect(screen.getByText('Members aren’t on this phone yet')).toBeOnTheScreen();
   });
@@ -112,7 +108,11 @@ describe('Member removal', () => {
     await pressButton('Remove');
 
     expect(screen.getByRole('heading', { name: 'Past members' })).toBeOnTheScreen();
-    expect(screen.getByText('Removed')).toBeOnTheScreen();
+    expect(listTexts(/^(Rohan|Removed|Past members)$/)).toEqual([
+      'Past members',
+      'Rohan',
+      'Removed',
+    ]);
   });
 
   it('keeps the member when cancelled', async () => {
@@ -126,7 +126,7 @@ describe('Member removal', () => {
   it('is disabled offline, with the reason', async () => {
     const { services } = await startRemovingRohan();
 
-    await applyEvent(() => services.network.setOnline(false));
+    await setOnline(services, false);
 
     expect(screen.getByRole('button', { name: 'Remove' })).toBeDisabled();
     expect(screen.getByText('This needs the internet. Connect and try again.')).toBeOnTheScreen();
@@ -180,6 +180,7 @@ describe("The user's delegate", () => {
     await selectParticipantAction('Rohan', 'Who settles for you');
 
     expect(screen.getByRole('radio', { checked: false })).toHaveAccessibleName(/Asha/);
+    expect(screen.queryByRole('radio', { name: /^Mitali/ })).toBeNull();
   });
 
   it('is chosen with a warning about their dependants', async () => {

@@ -2,25 +2,19 @@ import { screen } from '@testing-library/react-native';
 
 import { SCHEMA_VERSION } from '@/domain/schemas/revisions';
 
-import { openTrip } from './support/actions';
-import { applyEvent, launchSignedIn, seedTrip } from './support/app';
-
-async function openTripAsMember() {
-  const group = seedTrip();
-  await launchSignedIn(group.server, group.rohan);
-  await openTrip('Expenses');
-  return group;
-}
+import { applyEvent, setOnline } from './support/app';
+import { openExpenseList } from './support/expenseList';
+import { openUndownloadedTrip } from './support/offline';
 
 describe('Read-only notice', () => {
   it('is absent for an active member', async () => {
-    await openTripAsMember();
+    await openExpenseList([], 'rohan');
 
     expect(screen.queryByText(/read-only/)).toBeNull();
   });
 
   it('appears after leaving', async () => {
-    const { server, trip, rohan } = await openTripAsMember();
+    const { server, trip, rohan } = await openExpenseList([], 'rohan');
 
     await applyEvent(() => server.callFunction(rohan.id, 'leaveTrip', { tripId: trip.id }));
 
@@ -28,7 +22,7 @@ describe('Read-only notice', () => {
   });
 
   it('appears after removal', async () => {
-    const { server, trip, asha, rohan } = await openTripAsMember();
+    const { server, trip, asha, rohan } = await openExpenseList([], 'rohan');
 
     await applyEvent(() =>
       server.callFunction(asha.id, 'removeMember', { tripId: trip.id, userId: rohan.id }),
@@ -38,7 +32,7 @@ describe('Read-only notice', () => {
   });
 
   it('appears after the trip is deleted', async () => {
-    const { server, trip } = await openTripAsMember();
+    const { server, trip } = await openExpenseList([], 'rohan');
 
     await applyEvent(() => server.updateTrip(trip.id, { status: 'deleted' }));
 
@@ -47,31 +41,24 @@ describe('Read-only notice', () => {
 });
 
 describe('Download notice', () => {
-  async function openUndownloadedTrip() {
-    const { server, asha } = seedTrip();
-    const services = await launchSignedIn(server, asha);
-    services.backend.listenToRevisions = () => () => undefined;
-    await applyEvent(() => server.addTrip([asha], { name: 'Goa' }));
-    await openTrip('Expenses', 'Goa');
-    return services;
-  }
-
   it('is absent while the download is in progress', async () => {
-    await openUndownloadedTrip();
+    await openUndownloadedTrip('listenToRevisions');
 
     expect(screen.queryByText(/^This trip isn’t downloaded yet/)).toBeNull();
   });
 
   it('appears when the network is lost before the download completes', async () => {
-    const services = await openUndownloadedTrip();
+    const services = await openUndownloadedTrip('listenToRevisions');
 
-    await applyEvent(() => services.network.setOnline(false));
+    await setOnline(services, false);
 
     expect(screen.getByText(/^This trip isn’t downloaded yet/)).toBeOnTheScreen();
   });
+});
 
-  it('asks for an app update when a revision has a newer schemaVersion', async () => {
-    const { server, trip } = await openTripAsMember();
+describe('Update notice', () => {
+  it('appears when a revision has a newer schemaVersion', async () => {
+    const { server, trip } = await openExpenseList([], 'rohan');
     const document = { revisionId: 'newer-revision', schemaVersion: SCHEMA_VERSION + 1 };
 
     await applyEvent(() => server.addDocuments(trip.id, 'expenses', [document]));

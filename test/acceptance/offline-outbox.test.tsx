@@ -4,12 +4,13 @@ import { buildExpense } from '@test/factories/records';
 import { Phone } from '@test/sync/phone';
 
 import { pressButton } from './support/actions';
-import { advanceTime, applyEvent, createSignedInPhone, launchApp, seedTrip } from './support/app';
+import { advanceTime, createSignedInPhone, launchApp, seedTrip, setOnline } from './support/app';
+import { openExpenseList } from './support/expenseList';
 import { addExpense } from './support/expenses';
-import { openExpenses, readExpenseTitles } from './support/offline';
+import { readExpenseTitles } from './support/offline';
 
 const PENDING_MESSAGE = '1 change is waiting.';
-const UNSETTLED_REQUEST = new Promise<void>(() => undefined);
+const PENDING_PROMISE = new Promise<void>(() => undefined);
 
 function getOutboxSheet() {
   return within(screen.getByLabelText('Changes on this phone'));
@@ -32,15 +33,15 @@ async function launchWithBacklog(opCount: number) {
 
 describe('Retry chip', () => {
   async function saveWhileUnreachable() {
-    const scenario = await openExpenses();
+    const scenario = await openExpenseList();
     scenario.services.backend.isReachable = false;
     await addExpense('Tea', '60');
     return scenario;
   }
 
   it('is absent during the first attempt of an online save', async () => {
-    const { services } = await openExpenses();
-    services.backend.writeRevisions = () => UNSETTLED_REQUEST;
+    const { services } = await openExpenseList();
+    services.backend.writeRevisions = () => PENDING_PROMISE;
 
     await addExpense('Tea', '60');
 
@@ -77,7 +78,7 @@ describe('Retry chip', () => {
 
   it('stays on screen during a retry', async () => {
     const { services } = await saveWhileUnreachable();
-    services.backend.writeRevisions = () => UNSETTLED_REQUEST;
+    services.backend.writeRevisions = () => PENDING_PROMISE;
 
     await advanceTime(2000);
 
@@ -118,7 +119,7 @@ describe('Failed ops', () => {
   async function openRejectedOp() {
     const scenario = await launchWithBacklog(1);
     scenario.services.backend.nextFailure = { reason: 'invalidRequest' };
-    await applyEvent(() => scenario.services.network.setOnline(true));
+    await setOnline(scenario.services, true);
     await pressButton('1 change couldn’t be synced.');
     return scenario;
   }
@@ -126,7 +127,7 @@ describe('Failed ops', () => {
   async function openOpsAfterRemoval() {
     const { server, services, trip, asha, rohan } = await launchWithBacklog(2);
     server.callFunction(asha.id, 'removeMember', { tripId: trip.id, userId: rohan.id });
-    await applyEvent(() => services.network.setOnline(true));
+    await setOnline(services, true);
     await pressButton('2 changes couldn’t be synced.');
   }
 

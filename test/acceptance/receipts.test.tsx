@@ -5,15 +5,9 @@ import { FakeKeyValueStore } from '@test/fakes/fakeKeyValueStore';
 import type { FakeServices } from '@test/fakes/fakeServices';
 
 import { openTrip, pressButton } from './support/actions';
-import { launchSignedIn, restartApp, seedTrip } from './support/app';
+import { launchSignedIn, restartApp } from './support/app';
+import { openExpenseList } from './support/expenseList';
 import { addExpense, fillExpense } from './support/expenses';
-
-async function openExpenses() {
-  const group = seedTrip();
-  const services = await launchSignedIn(group.server, group.asha);
-  await openTrip('Expenses');
-  return { ...group, services };
-}
 
 async function attachReceipt(source: 'Take a photo' | 'Choose from gallery' = 'Take a photo') {
   await pressButton('Add a receipt');
@@ -27,21 +21,22 @@ async function addTaxiWithReceipt() {
 }
 
 /** Restarts from the storage as it is now, without the clean-up that an unmount performs. */
-function killAndRestart(services: FakeServices) {
+function killAndRestartApp(services: FakeServices) {
   return restartApp({
     ...services,
     keyValueStore: new FakeKeyValueStore(new Map(services.keyValueStore.entries)),
   });
 }
 
-function keepCameraOpen({ photoPicker }: FakeServices) {
+/** The camera never resolves, and the next launch finds its photo as a pending result. */
+function mockInterruptedCamera({ photoPicker }: FakeServices) {
   photoPicker.takePhoto.mockReturnValue(new Promise(() => undefined));
   photoPicker.getPendingPhotos.mockResolvedValueOnce(['file:///cache/pending.jpg']);
 }
 
 describe('Attaching', () => {
   it('shows a thumbnail on the expense row', async () => {
-    await openExpenses();
+    await openExpenseList();
 
     await addTaxiWithReceipt();
 
@@ -49,7 +44,7 @@ describe('Attaching', () => {
   });
 
   it('check 10: shows "Receipt on another phone" to another member, with no image', async () => {
-    const { server, rohan } = await openExpenses();
+    const { server, rohan } = await openExpenseList();
     await addTaxiWithReceipt();
     screen.unmount();
     const otherServices = await launchSignedIn(server, rohan);
@@ -62,7 +57,7 @@ describe('Attaching', () => {
   });
 
   it('check 12: explains a denied camera permission and links to system settings', async () => {
-    const { services } = await openExpenses();
+    const { services } = await openExpenseList();
     services.photoPicker.requestCameraPermission.mockResolvedValue(false);
     await fillExpense('Taxi', '900');
     await attachReceipt();
@@ -74,7 +69,7 @@ describe('Attaching', () => {
   });
 
   it('uploads a count, and no file path or photo id', async () => {
-    const { server, trip, services } = await openExpenses();
+    const { server, trip, services } = await openExpenseList();
 
     await addTaxiWithReceipt();
 
@@ -87,7 +82,7 @@ describe('Attaching', () => {
   });
 
   it('keeps at most 5 photos', async () => {
-    const { services } = await openExpenses();
+    const { services } = await openExpenseList();
     services.photoPicker.pickFromGallery.mockResolvedValue(
       range(6).map((index) => `file:///cache/${index}.jpg`),
     );
@@ -99,7 +94,7 @@ describe('Attaching', () => {
   });
 
   it('explains a photo that cannot be saved', async () => {
-    const { services } = await openExpenses();
+    const { services } = await openExpenseList();
     jest.spyOn(services.receiptStore, 'save').mockRejectedValue(new Error('disk is full'));
     await fillExpense('Taxi', '900');
 
@@ -108,20 +103,21 @@ describe('Attaching', () => {
     expect(screen.getByText(/Couldn’t save that photo/)).toBeOnTheScreen();
   });
 
-  it('does not rewrite a saved expense', async () => {
-    const { server, trip } = await openExpenses();
+  it('attaches to a saved expense without a new expense revision', async () => {
+    const { readExpenses } = await openExpenseList();
     await addExpense('Taxi', '900');
     await pressButton(/Taxi/);
 
     await attachReceipt();
 
-    expect(server.readRevisions(trip.id, 'expenses')).toHaveLength(1);
+    expect(screen.getByRole('button', { name: 'Receipt 1 of 1' })).toBeOnTheScreen();
+    expect(readExpenses()).toHaveLength(1);
   });
 });
 
 describe('Drafts', () => {
   it('leaves no file when the form is discarded', async () => {
-    const { services } = await openExpenses();
+    const { services } = await openExpenseList();
     await fillExpense('Taxi', '900');
     await attachReceipt();
     await pressButton('Close');
@@ -132,34 +128,34 @@ describe('Drafts', () => {
   });
 
   it('restores the form and the photo after a kill while the camera is open', async () => {
-    const { services } = await openExpenses();
-    keepCameraOpen(services);
+    const { services } = await openExpenseList();
+    mockInterruptedCamera(services);
     await fillExpense('Taxi', '900');
     await attachReceipt();
 
-    await killAndRestart(services);
+    await killAndRestartApp(services);
 
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Taxi');
     expect(await screen.findByRole('button', { name: 'Remove receipt 1' })).toBeOnTheScreen();
   });
 
   it('attaches the photo to a saved expense after a kill while the camera is open', async () => {
-    const { services } = await openExpenses();
-    keepCameraOpen(services);
+    const { services } = await openExpenseList();
+    mockInterruptedCamera(services);
     await addExpense('Taxi', '900');
     await pressButton(/Taxi/);
     await attachReceipt();
 
-    await killAndRestart(services);
+    await killAndRestartApp(services);
 
     expect(await screen.findByRole('button', { name: 'Receipt 1 of 1' })).toBeOnTheScreen();
   });
 
   it('does not reopen a form that was saved', async () => {
-    const { services } = await openExpenses();
+    const { services } = await openExpenseList();
     await addTaxiWithReceipt();
 
-    await killAndRestart(services);
+    await killAndRestartApp(services);
 
     expect(screen.getByRole('heading', { name: 'Your trips' })).toBeOnTheScreen();
   });
@@ -167,7 +163,7 @@ describe('Drafts', () => {
 
 describe('Deleting', () => {
   it('keeps the receipts when a deleted expense is restored with Undo', async () => {
-    await openExpenses();
+    await openExpenseList();
     await addTaxiWithReceipt();
     await pressButton(/Taxi/);
     await pressButton('Delete');
@@ -178,7 +174,7 @@ describe('Deleting', () => {
   });
 
   it('deletes the file of the receipt that the viewer shows', async () => {
-    const { services } = await openExpenses();
+    const { services } = await openExpenseList();
     await addTaxiWithReceipt();
     await pressButton(/Taxi/);
     await attachReceipt('Choose from gallery');
@@ -192,7 +188,7 @@ describe('Deleting', () => {
   });
 
   it('keeps a saved receipt that was removed in a discarded form', async () => {
-    const { services } = await openExpenses();
+    const { services } = await openExpenseList();
     await addTaxiWithReceipt();
     await pressButton(/Taxi/);
     await pressButton('Edit');

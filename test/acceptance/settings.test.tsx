@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { COLORS_BY_SCHEME } from '@/theme/tokens';
 
-import { enterText, pressButton, pressControl } from './support/actions';
-import { applyEvent, launchSignedIn, restartApp, seedTrip } from './support/app';
+import { enterText, pressButton, pressControl, signIn } from './support/actions';
+import { applyEvent, launchSignedIn, restartApp, seedTrip, setOnline } from './support/app';
 
 async function openSettings() {
   const group = seedTrip();
@@ -37,7 +37,7 @@ describe('Language and theme', () => {
 
   it('check 11: Bengali and the dark theme persist after a restart, offline too', async () => {
     const { services } = await openSettings();
-    await applyEvent(() => services.network.setOnline(false));
+    await setOnline(services, false);
     await chooseBengaliAndDark();
 
     await restartApp(services);
@@ -61,7 +61,7 @@ describe('Language and theme', () => {
 describe('Profile', () => {
   it('shows an offline edit at once', async () => {
     const { services } = await openSettings();
-    await applyEvent(() => services.network.setOnline(false));
+    await setOnline(services, false);
 
     await saveProfileField('Your name', 'Asha Rao');
 
@@ -71,10 +71,10 @@ describe('Profile', () => {
   it('sends an offline edit to every trip on reconnection', async () => {
     const { server, services, asha } = await openSettings();
     await applyEvent(() => server.addTrip([asha], { name: 'Goa' }));
-    await applyEvent(() => services.network.setOnline(false));
+    await setOnline(services, false);
     await saveProfileField('UPI ID (optional)', 'asha@newbank');
 
-    await applyEvent(() => services.network.setOnline(true));
+    await setOnline(services, true);
 
     const ownerVpas = server.readTrips().map(({ id }) => server.readMembers(id)[0]?.upiVpa);
     expect(ownerVpas).toEqual(['asha@newbank', 'asha@newbank']);
@@ -122,7 +122,7 @@ describe('Privacy', () => {
 describe('Sign-out', () => {
   async function requestSignOutWithUnsyncedChange() {
     const group = await openSettings();
-    await applyEvent(() => group.services.network.setOnline(false));
+    await setOnline(group.services, false);
     await pressControl('tab', 'Dark');
     await pressButton('Sign out');
     return group;
@@ -155,11 +155,9 @@ describe('Sign-out', () => {
   it('syncs the kept changes after the next sign-in', async () => {
     const { server, services, asha } = await requestSignOutWithUnsyncedChange();
     await pressButton('Sign out anyway');
-    await applyEvent(() => services.network.setOnline(true));
-    await enterText('Phone number or e-mail', asha.phoneOrEmail);
-    await pressButton('Send code');
+    await setOnline(services, true);
 
-    await enterText('Sign-in code', server.readLatestCode(asha.phoneOrEmail));
+    await signIn(server, asha);
 
     expect(server.readProfile(asha.id)?.theme).toBe('dark');
   });

@@ -2,15 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildRevision, buildSettlement } from '@test/factories/records';
 
-import { enterText, pressButton, pressControl } from './support/actions';
-import { applyEvent } from './support/app';
-import {
-  getCard,
-  openBalances,
-  pressCardButton,
-  pressThreeTimes,
-  seedLedger,
-} from './support/balances';
+import { enterText, pressButton, pressControl, pressThreeTimes } from './support/actions';
+import { applyEvent, setOnline } from './support/app';
+import { getCard, openBalances, pressCardButton, seedLedger } from './support/balances';
 
 describe('Mark as settled', () => {
   async function openForm() {
@@ -30,7 +24,7 @@ describe('Mark as settled', () => {
     ]);
   });
 
-  it('leaves the remainder of a part payment as a transfer', async () => {
+  it('leaves the remainder of a partial payment as a transfer', async () => {
     await openForm();
     await enterText('Amount', 'Rs. 100');
 
@@ -91,6 +85,7 @@ describe('Record a payment', () => {
     await pressButton('Record payment');
 
     expect(screen.getByRole('button', { name: 'Mitali gets back ₹5,000' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Rohan owes ₹5,000' })).toBeOnTheScreen();
   });
 });
 
@@ -120,7 +115,7 @@ describe('Payments', () => {
   it('marks a payment that is not synced', async () => {
     const group = seedLedger({ settlements: [buildSettlement({ status: 'pending' })] });
     const { services } = await openBalances('asha', group);
-    await applyEvent(() => services.network.setOnline(false));
+    await setOnline(services, false);
     await pressButton('Review');
 
     await pressButton('Confirm');
@@ -132,7 +127,7 @@ describe('Payments', () => {
 describe('One ₹300 payment that the debtor and the creditor both record offline', () => {
   async function recordOnBothPhones() {
     const { services, server, trip } = await openBalances('rohan');
-    await applyEvent(() => services.network.setOnline(false));
+    await setOnline(services, false);
     await pressCardButton('You pay Asha', 'Mark as settled');
     await pressButton('Record payment');
     const creditorRecord = buildSettlement({ createdBy: 'user-a', createdAt: Date.now() });

@@ -4,9 +4,9 @@ import { Platform } from 'react-native';
 import { buildGuest } from '@test/factories/documents';
 import { buildExpense, buildRevision } from '@test/factories/records';
 
-import { enterText, pressButton } from './support/actions';
-import { applyEvent, restartApp } from './support/app';
-import { getCard, openBalances, pressThreeTimes, seedLedger } from './support/balances';
+import { enterText, pressButton, pressThreeTimes } from './support/actions';
+import { applyEvent, restartApp, setOnline } from './support/app';
+import { getCard, openBalances, seedLedger } from './support/balances';
 
 const QUESTION = 'Did the payment succeed?';
 
@@ -52,17 +52,28 @@ describe('Pay via UPI', () => {
     );
   });
 
-  it('offers the installed apps on iOS and leaves the choice to the system on Android', async () => {
-    const { services } = await openAsDebtor(['upi', 'gpay', 'phonepe']);
+  if (Platform.OS === 'ios') {
+    it('opens the app that the user picks from several installed ones', async () => {
+      const { services } = await openAsDebtor(['upi', 'gpay', 'phonepe']);
+      await pressButton('Pay via UPI');
 
-    await pressButton('Pay via UPI');
-    if (Platform.OS === 'ios') await pressButton('PhonePe');
+      await pressButton('PhonePe');
 
-    const expectedBaseUrl = Platform.select({ ios: 'phonepe://pay', android: 'upi://pay' });
-    expect(services.links.openUrl.mock.calls).toEqual([
-      [expect.stringContaining(`${expectedBaseUrl}?pa=asha@examplebank`)],
-    ]);
-  });
+      expect(services.links.openUrl.mock.calls).toEqual([
+        [expect.stringContaining('phonepe://pay?pa=asha@examplebank')],
+      ]);
+    });
+  } else {
+    it('leaves the choice among several installed apps to the system', async () => {
+      const { services } = await openAsDebtor(['upi', 'gpay', 'phonepe']);
+
+      await pressButton('Pay via UPI');
+
+      expect(services.links.openUrl.mock.calls).toEqual([
+        [expect.stringContaining('upi://pay?pa=asha@examplebank')],
+      ]);
+    });
+  }
 
   it('tries the link even if canOpenUrl finds no app', async () => {
     const { services } = await openAsDebtor([]);
@@ -99,6 +110,7 @@ describe('Pay via UPI', () => {
     await pressButton(buttonName);
 
     expect(services.textSharing.copyText).toHaveBeenCalledWith(expectedText);
+    expect(services.links.openUrl).not.toHaveBeenCalled();
   });
 });
 
@@ -152,7 +164,7 @@ describe('Settlement confirm', () => {
 
   it('asks after the app was killed in the background while offline', async () => {
     const { services } = await openAsDebtor();
-    await applyEvent(() => services.network.setOnline(false));
+    await setOnline(services, false);
     await pressButton('Pay via UPI');
 
     await restartApp(services);
@@ -195,6 +207,7 @@ describe('Settlement confirm', () => {
 
     await pressButton('Pending');
 
+    expect(screen.getByRole('button', { name: 'You owe ₹300' })).toBeOnTheScreen();
     expect(getCard('You pay Asha').getByText('UPI payment pending')).toBeOnTheScreen();
     expect(screen.queryByText('Pay via UPI')).toBeNull();
   });

@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { ActionFailure } from '@/domain/actionError';
 import { FakeServer } from '@test/fakes/fakeServer';
 import { createFakeServices } from '@test/fakes/fakeServices';
 
-import { enterText, pressButton, pressControl } from './support/actions';
-import { advanceTime, launchApp, launchSignedIn } from './support/app';
+import { enterText, openTrip, pressButton, pressControl, signIn } from './support/actions';
+import { advanceTime, launchApp, launchSignedIn, setOnline } from './support/app';
+import { addExpense } from './support/expenses';
+import { openExpenseListOffline, readExpenseTitles } from './support/offline';
 
 const CONTACT = '90000 00001';
 
@@ -84,12 +87,13 @@ describe('Code entry', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
-  it('counts down to the next code', async () => {
+  it('counts down from 30 s to the next code', async () => {
     await launchSignedOut();
-
     await requestCode();
 
-    expect(screen.getByText(/Send a new code in 0:\d\d/)).toBeOnTheScreen();
+    await advanceTime(10_000);
+
+    expect(screen.getByText('Send a new code in 0:20')).toBeOnTheScreen();
   });
 
   it('sends a new code after the countdown', async () => {
@@ -125,5 +129,48 @@ describe('Profile set-up', () => {
     await submitProfile('asha');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/name@bank/);
+  });
+});
+
+describe('Expired session', () => {
+  async function expireWithUnsyncedExpense() {
+    const scenario = await openExpenseListOffline();
+    await addExpense('Tea', '60');
+    scenario.server.expireSessions(scenario.asha.id);
+    await setOnline(scenario.services, true);
+    await advanceTime(millisecondsInMinute);
+    return scenario;
+  }
+
+  it('leads to sign-in', async () => {
+    await expireWithUnsyncedExpense();
+
+    expect(screen.getByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+  });
+
+  it('pushes the outbox after the user signs in again', async () => {
+    const scenario = await expireWithUnsyncedExpense();
+
+    await signIn(scenario.server, scenario.asha);
+
+    expect(readExpenseTitles(scenario)).toEqual(['Tea']);
+  });
+
+  it('shows another account none of the stored trips', async () => {
+    const { server } = await expireWithUnsyncedExpense();
+
+    await signIn(server, server.addUser({ displayName: 'Gurpreet' }));
+
+    expect(screen.getByRole('button', { name: 'Create your first trip' })).toBeOnTheScreen();
+  });
+
+  it('neither shows nor pushes the outbox for another member of the trip', async () => {
+    const scenario = await expireWithUnsyncedExpense();
+
+    await signIn(scenario.server, scenario.rohan);
+    await openTrip('Expenses');
+
+    expect(screen.queryByText('Tea')).toBeNull();
+    expect(readExpenseTitles(scenario)).toEqual([]);
   });
 });

@@ -3,7 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { buildExpense } from '@test/factories/records';
 
 import { enterText, pressButton } from './support/actions';
-import { applyEvent } from './support/app';
+import { applyEvent, setOnline } from './support/app';
 import { openExpenseList } from './support/expenseList';
 
 const BUDGET_LABEL = 'Budget for the whole group';
@@ -73,7 +73,7 @@ describe('Budget', () => {
 
   it('shows a budget that was changed offline', async () => {
     const { services } = await openSpending(500_000);
-    await applyEvent(() => services.network.setOnline(false));
+    await setOnline(services, false);
     await pressButton('Edit budget');
     await enterText(BUDGET_LABEL, '8000');
 

@@ -9,22 +9,17 @@ import {
 } from '@test/factories/records';
 import { FakeServer } from '@test/fakes/fakeServer';
 
-import { enterText, openTrip, pressButton } from './support/actions';
+import { enterText, openTrip, pressButton, selectTripAction } from './support/actions';
 import { applyEvent, launchSignedIn } from './support/app';
 import { openItinerary } from './support/itinerary';
 
 const TRAIN = buildActivity({ title: 'Train', dayId: '2027-03-16' });
 
-async function openTripEdit() {
-  await pressButton('Trip options');
-  await pressButton('Edit trip');
-}
-
 /** Changes the dates of a trip of 12–18 March that has a train and a day title on the 16th. */
 async function submitDates(startLabel: string, endLabel: string) {
   const days = [buildRevision({ id: TRAIN.dayId, title: 'To Delhi' })];
   const itinerary = await openItinerary([TRAIN], { days });
-  await openTripEdit();
+  await selectTripAction('Edit trip');
   await pressButton(startLabel);
   await pressButton(endLabel);
   await pressButton('Save');
@@ -37,7 +32,7 @@ const shortenTrip = () => submitDates('Friday 12 March', 'Monday 15 March');
 describe('Edit trip', () => {
   it('renames the trip', async () => {
     await openItinerary([TRAIN]);
-    await openTripEdit();
+    await selectTripAction('Edit trip');
     await enterText('Trip name', 'Spiti in spring');
 
     await pressButton('Save');
@@ -121,7 +116,7 @@ describe('Edit trip', () => {
   it('locks the currency of a trip with a second member', async () => {
     await openItinerary();
 
-    await openTripEdit();
+    await selectTripAction('Edit trip');
 
     expect(screen.getByRole('button', { name: /^Currency:/ })).toBeDisabled();
   });
@@ -139,7 +134,7 @@ describe('Edit trip', () => {
       await launchSignedIn(server, owner);
       await openTrip('Itinerary');
 
-      await openTripEdit();
+      await selectTripAction('Edit trip');
 
       expect(
         screen.getByRole('button', { name: /^Currency:/, disabled: isLocked }),

@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { buildExpense, buildRevision } from '@test/factories/records';
 
-import { enterText, pressButton, pressControl } from './support/actions';
-import { applyEvent, restartApp, seedTrip } from './support/app';
-import { launchTripHome, listSheetButtons, selectParticipantAction } from './support/members';
+import { enterText, pressButton, pressControl, selectTripAction } from './support/actions';
+import { applyEvent, restartApp, seedTrip, setOnline } from './support/app';
+import { launchTripHome, selectParticipantAction } from './support/members';
+import { listSheetButtons } from './support/queries';
 
 const READ_LABELS = ['Spending', 'Payments', 'Recent changes', 'Export'];
 
@@ -13,11 +14,6 @@ async function openTripHome(userName: 'asha' | 'rohan') {
   const group = seedTrip();
   group.server.addRevisions(group.trip.id, { expenses: [buildRevision(buildExpense())] });
   return { ...group, services: await launchTripHome(group.server, group[userName]) };
-}
-
-async function selectTripAction(label: string) {
-  await pressButton('Trip options');
-  await pressButton(label);
 }
 
 async function addGuest() {
@@ -132,11 +128,11 @@ describe('Deleting a trip', () => {
 
   it('reaches the server after an offline deletion', async () => {
     const { server, services, trip } = await openTripHome('asha');
-    await applyEvent(() => services.network.setOnline(false));
+    await setOnline(services, false);
     await selectTripAction('Delete trip');
     await pressButton('Delete for everyone');
 
-    await applyEvent(() => services.network.setOnline(true));
+    await setOnline(services, true);
 
     expect(server.readTrip(trip.id).status).toBe('deleted');
   });

@@ -1,13 +1,20 @@
+import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { createFakeServices } from '@test/fakes/fakeServices';
-import { fireEvent, screen } from '@testing-library/react-native';
-
-import { buildExpense, buildRevision } from '@test/factories/records';
+import { MAX_UPCOMING_ACTIVITY_COUNT } from '@/domain/itinerary/nextActivity';
+import { buildActivity, buildExpense, buildRevision } from '@test/factories/records';
 import { FakeServer } from '@test/fakes/fakeServer';
+import { createFakeServices } from '@test/fakes/fakeServices';
 
-import { enterText, pressButton } from './support/actions';
-import { advanceTime, applyEvent, launchApp, launchSignedIn, seedTrip } from './support/app';
+import { enterText, pressButton, signIn } from './support/actions';
+import {
+  advanceTime,
+  applyEvent,
+  launchApp,
+  launchSignedIn,
+  seedTrip,
+  setOnline,
+} from './support/app';
 
 async function launchWithoutTrips() {
   const server = new FakeServer();
@@ -29,13 +36,10 @@ describe('Trip list', () => {
 
   it('offers a retry when the first download times out', async () => {
     const server = new FakeServer();
-    const { phoneOrEmail } = server.addUser();
     const services = createFakeServices(server);
     services.backend.setListenersPaused(true);
     await launchApp(services);
-    await enterText('Phone number or e-mail', phoneOrEmail);
-    await pressButton('Send code');
-    await enterText('Sign-in code', server.readLatestCode(phoneOrEmail));
+    await signIn(server, server.addUser());
 
     await advanceTime(15_000);
 
@@ -51,7 +55,9 @@ describe('Trip list', () => {
 
     expect(screen.getByRole('button', { name: 'Spiti Valley' })).toHaveTextContent(/₹300/);
   });
+});
 
+describe('Trip card', () => {
   it("shows a trip's dates, member count and the user's balance", async () => {
     const { server, trip, rohan } = seedTrip();
     server.addRevisions(trip.id, { expenses: [buildRevision(buildExpense())] });
@@ -61,6 +67,30 @@ describe('Trip list', () => {
     expect(screen.getByRole('button', { name: 'Spiti Valley' })).toHaveTextContent(
       /12–18 Mar · 3 people.*you owe.*₹300/,
     );
+  });
+
+  it.each([
+    [{ startTime: '13:00' }, '13:00 · Key Monastery'],
+    [{ dayId: '2027-03-15', startTime: '09:00' }, 'Tomorrow, 09:00 · Key Monastery'],
+  ])('shows the next activity %j as "%s"', async (overrides, expectedText) => {
+    const { server, trip, asha } = seedTrip();
+    server.addRevisions(trip.id, { activities: [buildRevision(buildActivity(overrides))] });
+
+    await launchSignedIn(server, asha);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('shows the next activity after MAX_UPCOMING_ACTIVITY_COUNT earlier ones today', async () => {
+    const { server, trip, asha } = seedTrip();
+    const startTimes = [...Array<string>(MAX_UPCOMING_ACTIVITY_COUNT).fill('08:00'), '13:00'];
+    server.addRevisions(trip.id, {
+      activities: startTimes.map((startTime) => buildRevision(buildActivity({ startTime }))),
+    });
+
+    await launchSignedIn(server, asha);
+
+    expect(screen.getByText('13:00 · Key Monastery')).toBeOnTheScreen();
   });
 });
 
@@ -96,11 +126,11 @@ describe('Create trip', () => {
 
   it('uploads a trip that was created offline after reconnecting', async () => {
     const { server, services } = await launchWithoutTrips();
-    await applyEvent(() => services.network.setOnline(false));
+    await setOnline(services, false);
     await fillNewTrip();
     await pressButton('Create trip');
 
-    await applyEvent(() => services.network.setOnline(true));
+    await setOnline(services, true);
 
     expect(server.readTrips()).toMatchObject([{ name: 'Manali' }]);
   });

@@ -25,6 +25,10 @@ export async function applyEvent(event: () => unknown): Promise<void> {
   await advanceTime();
 }
 
+export function setOnline({ network }: FakeServices, isOnline: boolean): Promise<void> {
+  return applyEvent(() => network.setOnline(isOnline));
+}
+
 export async function launchApp(services: FakeServices): Promise<void> {
   render(<App services={services} />);
   await advanceTime();

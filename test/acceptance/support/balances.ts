@@ -1,5 +1,4 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import times from 'lodash/times';
 
 import type { TripDetails } from '@/domain/schemas/documents';
 import type { Expense, Settlement } from '@/domain/schemas/records';
@@ -41,8 +40,4 @@ export function getCard(title: string) {
 
 export function pressCardButton(title: string, name: string): Promise<void> {
   return applyEvent(() => fireEvent.press(getCard(title).getByRole('button', { name })));
-}
-
-export function pressThreeTimes(button: ReturnType<typeof screen.getByRole>): Promise<void> {
-  return applyEvent(() => times(3, () => void fireEvent.press(button)));
 }

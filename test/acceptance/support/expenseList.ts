@@ -7,7 +7,7 @@ import { launchSignedIn, seedTrip } from './app';
 
 /** Seeds the trip with `expenses` and opens its expense list. Asha owns the trip. */
 export async function openExpenseList(
-  expenses: readonly Expense[],
+  expenses: readonly Expense[] = [],
   userName: 'asha' | 'rohan' = 'asha',
   tripOverrides: Partial<TripDetails> = {},
 ) {
@@ -17,5 +17,10 @@ export async function openExpenseList(
   });
   const services = await launchSignedIn(group.server, group[userName]);
   await openTrip('Expenses');
-  return { ...group, services };
+  return {
+    ...group,
+    services,
+    /** Returns every expense revision on the server, oldest first. */
+    readExpenses: () => group.server.readRevisions(group.trip.id, 'expenses'),
+  };
 }

@@ -1,21 +1,22 @@
-import type { RevisionLists } from '@/domain/tripData';
+import { pressButton } from './actions';
+import { applyEvent, launchSignedIn, seedTrip, setOnline } from './app';
+import { openExpenseList } from './expenseList';
 
-import { openTrip } from './actions';
-import { applyEvent, launchSignedIn, seedTrip } from './app';
-
-interface ScenarioOptions {
-  revisions?: Partial<RevisionLists>;
-  isOnline?: boolean;
+/** Opens the empty expense list as Asha, then goes offline. */
+export async function openExpenseListOffline() {
+  const group = await openExpenseList();
+  await setOnline(group.services, false);
+  return group;
 }
 
-/** Opens the Expenses segment as Asha, then sets the network state. */
-export async function openExpenses({ revisions = {}, isOnline = true }: ScenarioOptions = {}) {
-  const group = seedTrip();
-  group.server.addRevisions(group.trip.id, revisions);
-  const services = await launchSignedIn(group.server, group.asha);
-  await openTrip('Expenses');
-  await applyEvent(() => services.network.setOnline(isOnline));
-  return { ...group, services };
+/** Opens "Goa" as Asha. Its download never completes, because `listenerName` delivers nothing. */
+export async function openUndownloadedTrip(listenerName: 'listenToRevisions' | 'listenToMembers') {
+  const { server, asha, rohan } = seedTrip();
+  const services = await launchSignedIn(server, asha);
+  jest.spyOn(services.backend, listenerName).mockReturnValue(() => undefined);
+  await applyEvent(() => server.addTrip([rohan, asha], { name: 'Goa' }));
+  await pressButton('Goa');
+  return services;
 }
 
 /** Returns the title of every expense revision on the server. */
