@@ -4,7 +4,7 @@ import type { Expense } from '@/domain/schemas/records';
 import { buildExpense, buildRevision } from '@test/factories/records';
 
 import { enterText, openTrip, pressButton } from './support/actions';
-import { launchSignedIn, seedTrip } from './support/app';
+import { applyEvent, launchSignedIn, seedTrip } from './support/app';
 
 /** Opens the detail screen of `expense` as Asha. */
 async function openExpense(expense: Expense, { server, trip, asha } = seedTrip()) {
@@ -88,5 +88,31 @@ describe('Edit expense', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent('Keep it within 500 characters.');
     expect(screen.getByLabelText('Note')).toHaveDisplayValue(note);
+  });
+});
+
+describe('An expense that another member deletes while its form is open', () => {
+  async function deleteDuringEdit() {
+    const expense = buildExpense();
+    const { server, trip } = await openExpense(expense);
+    await pressButton('Edit');
+    await enterText('Title', 'Late dinner');
+    const tombstone = buildRevision(expense, { deleted: true, authorId: 'user-b', updatedAt: 2 });
+    await applyEvent(() => server.addRevisions(trip.id, { expenses: [tombstone] }));
+  }
+
+  it('is reported in a banner', async () => {
+    await deleteDuringEdit();
+
+    expect(screen.getByText(/^Someone has deleted this expense/)).toBeOnTheScreen();
+  });
+
+  it('is restored with the typed change on Save', async () => {
+    await deleteDuringEdit();
+
+    await pressButton('Save');
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: /Late dinner/ })).toBeOnTheScreen();
   });
 });

@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import times from 'lodash/times';
 
 import { parseLocalDate } from '@/domain/dates';
+import { MAX_EXPENSE_COUNT } from '@/domain/limits';
 import type { Expense } from '@/domain/schemas/records';
+import { buildExpense } from '@test/factories/records';
 
 import { enterText, pressButton, pressControl, pressThreeTimes } from './support/actions';
 import { openExpenseList } from './support/expenseList';
@@ -75,6 +78,17 @@ describe('New expense', () => {
     await pressThreeTimes(screen.getByRole('button', { name: 'Save' }));
 
     expect(readExpenses()).toHaveLength(1);
+  });
+
+  it('refuses the 5,001st expense and keeps the typed values', async () => {
+    const { readExpenses } = await openExpenseList(times(MAX_EXPENSE_COUNT, () => buildExpense()));
+
+    await addExpense('Chai', '60');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/A trip can hold 5000 expenses/);
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Chai');
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('60');
+    expect(readExpenses()).toHaveLength(MAX_EXPENSE_COUNT);
   });
 });
 

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import range from 'lodash/range';
 
+import { buildExpense } from '@test/factories/records';
 import { FakeKeyValueStore } from '@test/fakes/fakeKeyValueStore';
 import type { FakeServices } from '@test/fakes/fakeServices';
 
-import { openTrip, pressButton } from './support/actions';
-import { launchSignedIn, restartApp } from './support/app';
+import { enterText, openTrip, pressButton } from './support/actions';
+import { advanceTime, launchSignedIn, restartApp } from './support/app';
 import { openExpenseList } from './support/expenseList';
 import { addExpense, fillExpense } from './support/expenses';
 
@@ -158,6 +159,45 @@ describe('Drafts', () => {
     await killAndRestartApp(services);
 
     expect(screen.getByRole('heading', { name: 'Your trips' })).toBeOnTheScreen();
+  });
+});
+
+describe('A receipt that finishes saving after the expense form opened', () => {
+  const SAVE_DURATION_MS = 5_000;
+
+  /** Attaches a photo on the detail screen, and opens the form before `receiptStore.save` resolves. */
+  async function openFormDuringPhotoSave() {
+    const { services } = await openExpenseList([buildExpense({ title: 'Taxi' })]);
+    const savePhoto = services.receiptStore.save;
+    jest.spyOn(services.receiptStore, 'save').mockImplementationOnce(async (uri) => {
+      await new Promise((resolve) => setTimeout(resolve, SAVE_DURATION_MS));
+      return savePhoto(uri);
+    });
+    await pressButton(/Taxi/);
+    await attachReceipt();
+    await pressButton('Edit');
+    await enterText('Title', 'Taxi to Kaza');
+    await advanceTime(SAVE_DURATION_MS);
+    return services;
+  }
+
+  it('is kept when the form is saved', async () => {
+    const { receiptStore } = await openFormDuringPhotoSave();
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: 'Receipt 1 of 1' })).toBeOnTheScreen();
+    expect(receiptStore.files.size).toBe(1);
+  });
+
+  it('is kept when the form is discarded', async () => {
+    const { receiptStore } = await openFormDuringPhotoSave();
+    await pressButton('Close');
+
+    await pressButton('Discard');
+
+    expect(screen.getByRole('button', { name: 'Receipt 1 of 1' })).toBeOnTheScreen();
+    expect(receiptStore.files.size).toBe(1);
   });
 });
 

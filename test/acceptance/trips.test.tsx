@@ -135,3 +135,30 @@ describe('Create trip', () => {
     expect(server.readTrips()).toMatchObject([{ name: 'Manali' }]);
   });
 });
+
+describe('An open trip whose refused creation is discarded', () => {
+  async function discardOpenTrip() {
+    const { services } = await launchWithoutTrips();
+    services.backend.nextFailure = { reason: 'invalidRequest' };
+    await fillNewTrip();
+    await pressButton('Create trip');
+    await pressButton('1 change couldn’t be synced.');
+    await pressButton('Discard');
+    await pressButton('Yes, discard');
+  }
+
+  it('is replaced by a notice that it is gone', async () => {
+    await discardOpenTrip();
+
+    expect(screen.getByText('This trip is gone')).toBeOnTheScreen();
+    expect(screen.queryByRole('heading', { name: 'Manali' })).toBeNull();
+  });
+
+  it('leads back to a trip list without it', async () => {
+    await discardOpenTrip();
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Create your first trip' })).toBeOnTheScreen();
+  });
+});
