@@ -3,17 +3,17 @@ import { buildExpense, buildRevision } from '@test/factories/records';
 
 import { getButton, getInput, getVisibleText, openTrip } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { seedTrip } from './support/seed';
+import { seedDinner } from './support/seed';
 
 async function seedExpenses() {
-  const group = await seedTrip();
-  const defaults = { payerId: group.asha.id, participantIds: group.trip.memberIds };
-  await writeRevisions(group.trip.id, {
-    expenses: [
-      buildRevision(buildExpense(defaults)),
-      buildRevision(buildExpense({ ...defaults, title: 'Taxi', amountMinor: 360_000 })),
-    ],
+  const group = await seedDinner();
+  const taxi = buildExpense({
+    title: 'Taxi',
+    amountMinor: 360_000,
+    payerId: group.asha.id,
+    participantIds: group.trip.memberIds,
   });
+  await writeRevisions(group.trip.id, { expenses: [buildRevision(taxi)] });
   return group;
 }
 

@@ -2,22 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { writeRevisions } from '@test/emulator';
 import { buildEdit } from '@test/factories/history';
-import { buildExpense, buildRevision } from '@test/factories/records';
 
 import { getButton, getInput, getVisibleText, openTrip } from './support/actions';
 import { disableAirplaneMode, enableAirplaneMode } from './support/airplaneMode';
 import { saveForm } from './support/expenses';
 import { expect, test } from './support/fixtures';
-import { seedTrip } from './support/seed';
-
-async function seedDinner() {
-  const { asha, rohan, trip } = await seedTrip();
-  const dinner = buildRevision(
-    buildExpense({ title: 'Dinner', payerId: asha.id, participantIds: [asha.id, rohan.id] }),
-  );
-  await writeRevisions(trip.id, { expenses: [dinner] });
-  return { asha, rohan, trip, dinner };
-}
+import { seedDinner } from './support/seed';
 
 async function editOpenExpense(page: Page, inputName: string, text: string): Promise<void> {
   await getButton(page, 'Edit').click();

@@ -4,6 +4,7 @@ import { createUser, readTrip, writeGuest } from '@test/emulator';
 import { buildGuest } from '@test/factories/documents';
 
 import { getButton, getInput, getVisibleText, openTrip } from './support/actions';
+import { disableAirplaneMode, enableAirplaneMode } from './support/airplaneMode';
 import { expect, test } from './support/fixtures';
 import { seedTrip } from './support/seed';
 
@@ -61,7 +62,7 @@ test('a guest added offline reaches another phone with their delegate', async ({
   const { asha, rohan } = await seedTrip();
   const observerPage = await openMembers(await openPhone(asha));
   const page = await openMembers(await openPhone(rohan));
-  await page.context().setOffline(true);
+  await enableAirplaneMode(page);
   await getButton(page, 'Add someone by name').click();
   await getInput(page, 'Name').fill('Dadi');
   await getButton(page, /^Who settles for them/).click();
@@ -69,7 +70,7 @@ test('a guest added offline reaches another phone with their delegate', async ({
   await getButton(page, 'Save').click();
   await getButton(page, 'Options for Dadi').waitFor();
 
-  await page.context().setOffline(false);
+  await disableAirplaneMode(page);
 
   await expect(getVisibleText(observerPage, 'Rohan settles for Dadi')).toBeVisible();
 });

@@ -31,14 +31,18 @@ async function restartOffline(page: Page): Promise<void> {
   await page.reload();
 }
 
-test('check 8: an expense added offline appears at once, and on a second phone after reconnecting', async ({
-  phones: { offlinePage, onlinePage },
-}) => {
+test('check 8: an expense added offline appears at once', async ({ phones: { offlinePage } }) => {
   await addExpense(offlinePage, 'Masala chai', '60');
 
   await expect(getVisibleText(offlinePage, /^Masala chai$/)).toBeVisible();
   await expect(getVisibleText(offlinePage, 'Offline. 1 change is saved')).toBeVisible();
-  await expect(getVisibleText(onlinePage, 'No expenses yet')).toBeVisible();
+});
+
+test('check 8: an expense added offline reaches a second phone on reconnect', async ({
+  phones: { offlinePage, onlinePage },
+}) => {
+  await addExpense(offlinePage, 'Masala chai', '60');
+  await getVisibleText(onlinePage, 'No expenses yet').waitFor();
 
   await disableAirplaneMode(offlinePage);
 
@@ -46,20 +50,17 @@ test('check 8: an expense added offline appears at once, and on a second phone a
   await expect(offlinePage.getByRole('img', { name: 'Not synced yet' })).toBeHidden();
 });
 
-test('check 8: an expense survives a restart while offline and reaches a second phone once', async ({
+test('an expense that was unsynced across a restart reaches a second phone once', async ({
   phones: { offlinePage, onlinePage },
 }) => {
   await addExpense(offlinePage, 'Masala chai', '60');
-
   await restartOffline(offlinePage);
   await openTrip(offlinePage, 'Expenses');
-
-  await expect(getVisibleText(offlinePage, 'Masala chai')).toBeVisible();
-  await expect(getVisibleText(offlinePage, 'Offline. 1 change is saved')).toBeVisible();
-  await expect(getVisibleText(onlinePage, 'No expenses yet')).toBeVisible();
+  await getVisibleText(offlinePage, 'Masala chai').waitFor();
+  await getVisibleText(offlinePage, 'Offline. 1 change is saved').waitFor();
 
   await disableAirplaneMode(offlinePage);
 
-  await expect(getVisibleText(onlinePage, 'Masala chai')).toHaveCount(1);
   await expect(offlinePage.getByRole('img', { name: 'Not synced yet' })).toBeHidden();
+  await expect(getVisibleText(onlinePage, 'Masala chai')).toHaveCount(1);
 });

@@ -1,19 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { writeRevisions } from '@test/emulator';
-import { buildExpense, buildRevision } from '@test/factories/records';
-
 import { getButton, getVisibleText, openTrip } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { attachFromGallery } from './support/receipts';
-import { seedTrip } from './support/seed';
-
-async function seedDinner() {
-  const group = await seedTrip();
-  const expense = buildExpense({ payerId: group.asha.id, participantIds: group.trip.memberIds });
-  await writeRevisions(group.trip.id, { expenses: [buildRevision(expense)] });
-  return group;
-}
+import { seedDinner } from './support/seed';
 
 async function openDinner(page: Page) {
   await openTrip(page, 'Expenses');

@@ -3,23 +3,12 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import Papa from 'papaparse';
 
-import type { Trip } from '@/domain/schemas/documents';
-import { writeRevisions } from '@test/emulator';
-import { buildExpense, buildRevision } from '@test/factories/records';
-
 import { getButton, getInput, getVisibleText, openTrip } from './support/actions';
+import { enableAirplaneMode } from './support/airplaneMode';
 import { expect, test } from './support/fixtures';
-import { seedTrip } from './support/seed';
+import { seedDinner, seedTrip } from './support/seed';
 
 const DARK_FOREGROUND_COLOR = 'rgb(248, 250, 252)';
-
-/** Asha paid ₹900 for three, so Rohan and Mitali each owe her ₹300. */
-async function seedDinner(overrides: Partial<Trip> = {}) {
-  const group = await seedTrip(overrides);
-  const expense = buildExpense({ payerId: group.asha.id, participantIds: group.trip.memberIds });
-  await writeRevisions(group.trip.id, { expenses: [buildRevision(expense)] });
-  return { ...group, expense };
-}
 
 function openSettings(page: Page) {
   return page.getByRole('tab', { name: 'Settings' }).click();
@@ -81,10 +70,10 @@ test('downloads the statement of one trip', async ({ openPhone }) => {
 });
 
 test('downloads all trips as JSON while offline', async ({ openPhone }) => {
-  const { asha, expense } = await seedDinner({ name: 'ਮਨਾਲੀ' });
+  const { asha, dinner } = await seedDinner({ name: 'ਮਨਾਲੀ' });
   const page = await openPhone(asha);
   await getButton(page, /₹600/).waitFor();
-  await page.context().setOffline(true);
+  await enableAirplaneMode(page);
   await openSettings(page);
   await getButton(page, 'Export trip data').click();
   await page.getByRole('radio', { name: 'JSON' }).click();
@@ -93,7 +82,7 @@ test('downloads all trips as JSON while offline', async ({ openPhone }) => {
 
   expect(JSON.parse(text)).toMatchObject({
     formatVersion: 1,
-    trips: [{ trip: { name: 'ਮਨਾਲੀ' }, records: { expenses: [expense] } }],
+    trips: [{ trip: { name: 'ਮਨਾਲੀ' }, records: { expenses: [dinner] } }],
   });
 });
 

@@ -1,11 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { writeRevisions } from '@test/emulator';
-import { buildExpense, buildRevision } from '@test/factories/records';
-
 import { getButton, getVisibleText, openTrip } from './support/actions';
+import { disableAirplaneMode, enableAirplaneMode } from './support/airplaneMode';
 import { test as baseTest, expect } from './support/fixtures';
-import { seedTrip } from './support/seed';
+import { seedDinner } from './support/seed';
 
 interface Fixtures {
   /** Opens Balances on a new phone, in a trip where Asha paid ₹900 for the three members. */
@@ -14,9 +12,7 @@ interface Fixtures {
 
 const test = baseTest.extend<Fixtures>({
   async openBalances({ openPhone }, provide) {
-    const group = await seedTrip();
-    const expense = buildExpense({ payerId: group.asha.id, participantIds: group.trip.memberIds });
-    await writeRevisions(group.trip.id, { expenses: [buildRevision(expense)] });
+    const group = await seedDinner();
     await provide(async (userName) => {
       const page = await openPhone(group[userName]);
       await openTrip(page, 'Balances');
@@ -31,7 +27,7 @@ function getCard(page: Page, title: string) {
 
 async function settleOffline(page: Page, title: string) {
   await getButton(getCard(page, title), 'Mark as settled').click();
-  await page.context().setOffline(true);
+  await enableAirplaneMode(page);
   await getButton(page, 'Record payment').click();
   await getVisibleText(page, 'Payment recorded').waitFor();
 }
@@ -80,8 +76,8 @@ test('one tap cancels a payment that both people recorded offline', async ({ ope
   const debtorPage = await openBalances('rohan');
   await settleOffline(creditorPage, 'Rohan pays you');
   await settleOffline(debtorPage, 'You pay Asha');
-  await creditorPage.context().setOffline(false);
-  await debtorPage.context().setOffline(false);
+  await disableAirplaneMode(creditorPage);
+  await disableAirplaneMode(debtorPage);
 
   await getButton(debtorPage, 'Cancel duplicate').click();
 

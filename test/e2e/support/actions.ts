@@ -26,6 +26,13 @@ export async function signIn(page: Page, contact: string, t = createI18n('en').t
   await codeInput.waitFor({ state: 'detached' });
 }
 
+/** Signs in with a new `contact` and completes the profile. */
+export async function signUp(page: Page, contact: string): Promise<void> {
+  await signIn(page, contact);
+  await getInput(page, 'Your name').fill('Gurpreet');
+  await getButton(page, 'Continue').click();
+}
+
 /** Opens a trip from the trip list. */
 export async function openTrip(
   page: Page,
