@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { twJoin } from 'tailwind-merge';
 
 import { AddButton } from '@/components/common/AddButton';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -8,9 +9,9 @@ import { VirtualList } from '@/components/layout/VirtualList';
 import { formatAmountMinor } from '@/domain/money';
 import { buildExpenseListRows, type ExpenseListRow } from '@/domain/spending/listRows';
 import type { TripData } from '@/domain/tripData';
-import { useAnimatedListRef } from '@/hooks/useAnimatedListRef';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useBottomInsets } from '@/hooks/useBottomInsets';
+import { useListAnimation } from '@/hooks/useListAnimation';
 import { useToday } from '@/hooks/useNow';
 import { createDateFormatter } from '@/i18n/dateFormatter';
 
@@ -27,7 +28,9 @@ export function ExpensesSegment({ tripData }: { tripData: TripData }) {
   const navigation = useAppNavigation();
   const { floatingInset } = useBottomInsets();
   const { formatRelativeDate } = createDateFormatter(t, useToday());
-  const listRef = useAnimatedListRef<ExpenseListRow>(trip.id, 'expenses');
+  const animationProps = useListAnimation<ExpenseListRow>(
+    (state) => state.trips[trip.id]?.records.expenses,
+  );
   const filterState = useExpenseFilter(tripData);
   const rows = useMemo(() => buildExpenseListRows(filterState.matches), [filterState.matches]);
   // The roster is empty until the trip's first download.
@@ -43,7 +46,7 @@ export function ExpensesSegment({ tripData }: { tripData: TripData }) {
   return (
     <>
       <VirtualList
-        ref={listRef}
+        {...animationProps}
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
@@ -75,7 +78,8 @@ export function ExpensesSegment({ tripData }: { tripData: TripData }) {
           ) : null
         }
         ListEmptyComponent={
-          <View className="px-3 pt-3">
+          // The no-matches state stays at the top, clear of the keyboard.
+          <View className={twJoin('px-3 pt-3', !hasExpenses && 'grow')}>
             {hasExpenses ? (
               <EmptyState
                 illustration="noMatches"

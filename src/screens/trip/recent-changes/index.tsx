@@ -21,12 +21,14 @@ export function RecentChangesScreen({ route }: ScreenProps<'RecentChanges'>) {
   const context = useHistoryContext(tripData);
   const { t, dates } = context;
   const { edgeInset } = useBottomInsets();
-  const { rows, isDownloading, historySheet, openEntry } = useRecentChanges(tripData);
+  const { rows, animationProps, isDownloading, historySheet, openEntry } =
+    useRecentChanges(tripData);
 
   return (
     <Screen title={t('history.recent.title')}>
       <DownloadNotice tripData={tripData} className="mx-4 mb-3" />
       <VirtualList
+        {...animationProps}
         data={rows}
         keyExtractor={(row) => (row.type === 'heading' ? row.date : row.entry.revision.revisionId)}
         getItemType={(row) => row.type}

@@ -2,7 +2,7 @@ import type { ViewToken } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 
 import type { TimelineRow } from '@/domain/itinerary/timelineRows';
-import { useAnimatedListRef } from '@/hooks/useAnimatedListRef';
+import { useListAnimation } from '@/hooks/useListAnimation';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 40 };
 
@@ -16,9 +16,14 @@ function findHeaderIndex(rows: readonly TimelineRow[], date: string): number {
 
 /** Tracks the day at the top of the list, starting on `today`. Spread `listProps` onto the list. */
 export function useVisibleDay(tripId: string, rows: readonly TimelineRow[], today: string) {
-  const listRef = useAnimatedListRef<TimelineRow>(tripId, 'activities');
   const [initialScrollIndex] = useState(() => findHeaderIndex(rows, today));
   const [topRowIndex, setTopRowIndex] = useState(initialScrollIndex);
+  const visibleDate = (rows[topRowIndex] ?? rows.at(-1))?.day.date ?? today;
+  // An animation suspends maintainVisibleContentPosition, so a change to an earlier day gets none.
+  const { ref: listRef, isAnimating } = useListAnimation<TimelineRow>(
+    (state) =>
+      state.trips[tripId]?.records.activities.filter(({ dayId }) => dayId >= visibleDate).length,
+  );
 
   const onViewableItemsChanged = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<TimelineRow>[] }) => {
@@ -37,10 +42,11 @@ export function useVisibleDay(tripId: string, rows: readonly TimelineRow[], toda
   );
 
   return {
-    visibleDate: (rows[topRowIndex] ?? rows.at(-1))?.day.date ?? today,
+    visibleDate,
     scrollToDate,
     listProps: {
       ref: listRef,
+      isAnimating,
       initialScrollIndex,
       viewabilityConfig: VIEWABILITY_CONFIG,
       onViewableItemsChanged,
