@@ -36,7 +36,7 @@ function repeatChange(context: ActionContext, op: Exclude<OutboxOp, { entity: 'n
           collection: op.entity,
           record: op.payload,
           deleted: op.payload.deleted,
-          baseRevisionId: op.payload.baseRevisionId ?? undefined,
+          baseRevisionId: op.payload.baseRevisionId,
         },
       ]);
   }

@@ -48,7 +48,7 @@ export async function saveRecords(
       collections[collection].revisionSet.findCurrentRevision(record.id);
     const metadata: RevisionMetadata = {
       revisionId: createId(),
-      baseRevisionId: baseRevisionId ?? current?.revisionId ?? null,
+      baseRevisionId: baseRevisionId === undefined ? (current?.revisionId ?? null) : baseRevisionId,
       authorId: account.userId,
       updatedAt: getNextUpdatedAt(getNow(), current),
       deleted,

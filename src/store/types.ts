@@ -22,8 +22,8 @@ export type RecordChange = {
     record: RecordByCollection[C];
     /** Writes a tombstone. Saving the record again without it restores the record. */
     deleted?: boolean;
-    /** The revision that a form was opened on. Defaults to the record's current revision. */
-    baseRevisionId?: string;
+    /** The revision that the author saw, or null if there was none. Defaults to the current one. */
+    baseRevisionId?: string | null;
   };
 }[CollectionName];
 

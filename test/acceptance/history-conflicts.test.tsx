@@ -4,7 +4,13 @@ import { buildConcurrentEdits } from '@test/factories/history';
 import { buildExpense, buildRevision } from '@test/factories/records';
 import * as headless from '@test/sync/scenario';
 
-import { enterText, openTrip, pressButton } from './support/actions';
+import {
+  enterText,
+  openTrip,
+  pressButton,
+  pressControl,
+  selectTripAction,
+} from './support/actions';
 import { applyEvent, restartApp, setOnline } from './support/app';
 import { openTripWithRevisions } from './support/history';
 
@@ -112,4 +118,19 @@ it('combines several replaced edits in one notice', async () => {
   await openTripWithRevisions({ expenses });
 
   expect(screen.getByText('2 of your changes were replaced.')).toBeOnTheScreen();
+});
+
+it('marks a day title as replaced if it arrived while the form was open', async () => {
+  const { server, trip } = await openTripWithRevisions({});
+  await pressControl('tab', 'Itinerary');
+  await pressButton('Day 3');
+  await pressButton('Edit day title');
+  await enterText('Day title', 'Kaza');
+  const day = buildRevision({ id: '2027-03-14', title: 'Kibber' }, { authorId: 'user-b' });
+  await applyEvent(() => server.addRevisions(trip.id, { days: [day] }));
+
+  await pressButton('Save');
+
+  await selectTripAction('Recent changes');
+  expect(screen.getByText('Replaced by another edit')).toBeOnTheScreen();
 });

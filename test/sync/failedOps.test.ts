@@ -113,6 +113,26 @@ describe('a denied edit', () => {
       { title: 'Thali', baseRevisionId: dinner.revisionId },
     ]);
   });
+
+  it('keeps a null baseRevisionId when another member has titled the same day', async () => {
+    const { server, tripId, ownerPhone, memberPhone } = await setUpOpenTrip();
+    const saveDayTitle = (phone: FakePhone, title: string) =>
+      phone.actions.saveRecords(tripId, [
+        { collection: 'days', record: { id: '2027-03-14', title } },
+      ]);
+    ownerPhone.services.backend.nextFailure = { reason: 'invalidRequest' };
+    await saveDayTitle(ownerPhone, 'Kaza');
+    await saveDayTitle(memberPhone, 'Kibber');
+    await flushTasks();
+
+    await ownerPhone.actions.retryOp(getFirstOpId(ownerPhone));
+    await flushTasks();
+
+    expect(server.readRevisions(tripId, 'days')).toMatchObject([
+      { title: 'Kibber' },
+      { title: 'Kaza', baseRevisionId: null },
+    ]);
+  });
 });
 
 describe('a denied trip creation', () => {

@@ -29,7 +29,7 @@ export function useDayEditor({ trip, records }: TripData, dayId: string) {
       {
         collection: 'days',
         record: { id: dayId, title },
-        baseRevisionId: baseRevision?.revisionId,
+        baseRevisionId: baseRevision?.revisionId ?? null,
       },
     ]);
   }
