@@ -190,6 +190,15 @@ describe('A receipt that finishes saving after the expense form opened', () => {
     expect(receiptStore.files.size).toBe(1);
   });
 
+  it('can be removed in the form', async () => {
+    const { receiptStore } = await openFormDuringPhotoSave();
+    await pressButton('Remove receipt 1');
+
+    await pressButton('Save');
+
+    expect(receiptStore.files.size).toBe(0);
+  });
+
   it('is kept when the form is discarded', async () => {
     const { receiptStore } = await openFormDuringPhotoSave();
     await pressButton('Close');

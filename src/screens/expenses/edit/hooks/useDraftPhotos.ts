@@ -26,17 +26,20 @@ export function useDraftPhotos(tripId: string, source: ExpenseSource, values: Ex
   const { receiptStore } = useServices();
   const { receipts, saveReceipts } = useReceipts(tripId, expenseId);
   const [photos, setPhotos] = useState<readonly ReceiptPhoto[]>(draftPhotos ?? receipts);
-  const [initialReceipts] = useState(receipts);
+  const [baseReceipts, setBaseReceipts] = useState(receipts);
   // A capture that was started on the detail screen can finish while the form is open.
-  const allPhotos = unionBy(photos, differenceBy(receipts, initialReceipts, 'id'), 'id');
+  const allPhotos = useMemo(
+    () => unionBy(photos, differenceBy(receipts, baseReceipts, 'id'), 'id'),
+    [photos, receipts, baseReceipts],
+  );
   const isClosedRef = useRef(false);
   const target = useMemo(
     () => ({
       tripId,
       expenseId,
-      draft: { baseRevisionId: original?.revisionId ?? null, values, photos },
+      draft: { baseRevisionId: original?.revisionId ?? null, values, photos: allPhotos },
     }),
-    [tripId, expenseId, original, values, photos],
+    [tripId, expenseId, original, values, allPhotos],
   );
 
   function removeUnsavedFiles(candidates: readonly ReceiptPhoto[]) {
@@ -69,11 +72,12 @@ export function useDraftPhotos(tripId: string, source: ExpenseSource, values: Ex
 
   return {
     ...capture,
-    photos,
-    isDirty: draftPhotos !== undefined || !isEqual(photos, initialReceipts),
+    photos: allPhotos,
+    isDirty: draftPhotos !== undefined || !isEqual(allPhotos, receipts),
     savePhotos: () => saveReceipts(allPhotos),
     removePhoto: (photo: ReceiptPhoto) => {
-      setPhotos(photos.filter(({ id }) => id !== photo.id));
+      setPhotos(allPhotos.filter(({ id }) => id !== photo.id));
+      setBaseReceipts(receipts);
       removeUnsavedFiles([photo]);
     },
   };
