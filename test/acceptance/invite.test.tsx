@@ -1,5 +1,5 @@
+import { QrCode } from '@/components/common/QrCode';
 import { screen } from '@testing-library/react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { createFakeServices } from '@test/fakes/fakeServices';
 
@@ -47,7 +47,7 @@ describe('Invite', () => {
   it('shows the link as a QR code', async () => {
     const { trip } = await openInvite('asha');
 
-    expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(
+    expect(screen.UNSAFE_getByType(QrCode).props.value).toBe(
       `https://kafila.example/join/${trip.inviteCode}`,
     );
   });

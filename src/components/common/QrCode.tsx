@@ -1,5 +1,7 @@
+import { useMemo } from 'react';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { SvgXml } from 'react-native-svg';
+import { renderSVG } from 'uqr';
 
 import { useColors } from '@/theme/ThemeProvider';
 
@@ -11,7 +13,12 @@ interface QrCodeProps {
 
 /** Dark on white in both themes, because many scanners cannot read an inverted code. */
 export function QrCode({ value, label, size = 168 }: QrCodeProps) {
-  const colors = useColors();
+  const { ink, white } = useColors();
+  const xml = useMemo(
+    () => renderSVG(value, { ecc: 'M', border: 0, blackColor: ink, whiteColor: white }),
+    [value, ink, white],
+  );
+
   return (
     <View
       accessible
@@ -19,7 +26,7 @@ export function QrCode({ value, label, size = 168 }: QrCodeProps) {
       aria-label={label}
       className="self-center rounded-3xl border border-border bg-white p-[18px]"
     >
-      <QRCode value={value} size={size} color={colors.ink} backgroundColor={colors.white} />
+      <SvgXml xml={xml} width={size} height={size} />
     </View>
   );
 }
