@@ -1,5 +1,4 @@
 import type { Links } from '@/device/types';
-import { UPI_BASE_URL } from '@/domain/upiLink';
 
 import { showDialog } from './showDialog';
 import { showUpiApp } from './upiApp';
@@ -15,7 +14,8 @@ export const links: Links = {
   canOpenUrl: () => Promise.resolve(true),
   /** As on a phone, it resolves when the other app opens and not when the user returns. */
   openUrl(url) {
-    void (url.startsWith(UPI_BASE_URL) ? showUpiApp(url) : showDialog('Another app', url));
+    const isUpiLink = new URL(url).searchParams.has('pa');
+    void (isUpiLink ? showUpiApp(url) : showDialog('Another app', url));
     return Promise.resolve();
   },
   openSystemSettings: () =>

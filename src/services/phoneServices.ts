@@ -10,6 +10,7 @@ import { createNetworkMonitor } from '@/device/network';
 import { photoPicker } from '@/device/photoPicker';
 import { receiptStore } from '@/device/receiptStore';
 import { textSharing } from '@/device/textSharing';
+import { upiApps } from '@/device/upiApps';
 
 import type { Services } from './types';
 
@@ -22,6 +23,7 @@ export const phoneServices: Omit<Services, 'backend' | 'linkOrigin'> = {
   getNow: () => Date.now(),
   getLanguageCodes,
   links,
+  upiApps,
   textSharing,
   fileExporter,
   photoPicker,

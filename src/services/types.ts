@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { FileExporter } from '@/device/fileExporter';
 import type { PhotoPicker } from '@/device/photoPicker';
 import type { Links, TextSharing } from '@/device/types';
+import type { UpiApp } from '@/domain/settling/upi';
 import type { DataServices } from '@/store/dataServices';
 
 export interface DateTimePickerProps {
@@ -20,6 +21,8 @@ export interface Services extends DataServices {
   /** The base URL of invite links and the public web pages. */
   linkOrigin: string;
   links: Links;
+  /** The UPI apps to offer, if they are installed. */
+  upiApps: readonly UpiApp[];
   textSharing: TextSharing;
   fileExporter: FileExporter;
   photoPicker: PhotoPicker;

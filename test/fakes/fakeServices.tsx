@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import type { FileExporter } from '@/device/fileExporter';
 import type { PhotoPicker } from '@/device/photoPicker';
 import type { Links, TextSharing } from '@/device/types';
+import { upiApps } from '@/device/upiApps';
 import { getLocalDate, parseLocalDate } from '@/domain/dates';
 import type { DateTimePickerProps, Services } from '@/services/types';
 
@@ -50,6 +51,7 @@ export function createFakeServices(server: FakeServer) {
     ...createFakeDataServices(server),
     linkOrigin: 'https://kafila.example',
     links,
+    upiApps,
     textSharing,
     photoPicker,
     fileExporter,

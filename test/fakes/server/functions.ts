@@ -1,4 +1,4 @@
-/** The behavior of the callable functions that the app can observe. */
+/** The behavior of the callables that the app's tests rely on. `test/integration/` tests the real ones. */
 import { randomInt, randomUUID } from 'node:crypto';
 
 import { ActionError, type ActionFailure } from '@/domain/actionError';
@@ -127,6 +127,7 @@ export function createCallables(database: Database, callerId: string | null): Ca
       const entry = getOwnedTrip(tripId);
       if (userId === callerId) throwFailure('ownerMustTransfer');
       if (!entry.members.has(userId)) throwFailure('notMember');
+      if (entry.members.get(userId)?.status === 'removed') return null;
       endMembership(entry, userId, 'removed');
       entry.blockedUserIds.add(userId);
       updateTrip(entry, { inviteCode: generateInviteCode() });
@@ -143,6 +144,7 @@ export function createCallables(database: Database, callerId: string | null): Ca
     },
     transferOwnership: ({ tripId, userId }) => {
       const entry = getOwnedTrip(tripId);
+      if (userId === callerId) throwFailure('invalidRequest');
       if (!entry.trip.memberIds.includes(userId)) throwFailure('notMember');
       setOwner(entry, userId);
       return null;

@@ -1,9 +1,7 @@
-import { Platform } from 'react-native';
-
 import type { Transfer } from '@/domain/balances';
 import type { Trip } from '@/domain/schemas/documents';
 import type { Settlement } from '@/domain/schemas/records';
-import { buildUpiAppLink, IOS_UPI_APPS, SYSTEM_UPI_APP, type UpiApp } from '@/domain/settling/upi';
+import { buildUpiAppLink, SYSTEM_UPI_APP, type UpiApp } from '@/domain/settling/upi';
 import type { UpiPayment } from '@/domain/upiLink';
 import { useAccount } from '@/hooks/useAccount';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
@@ -22,19 +20,18 @@ export interface UpiTransfer {
 
 /** Hands a transfer to a UPI app. `SettlementConfirmPrompt` asks for the result. */
 export function useUpiPayment(trip: Trip) {
-  const { links, createId, getNow } = useServices();
+  const { links, upiApps, createId, getNow } = useServices();
   const { userId, localValues } = useAccount();
   const saveSettlement = useSaveSettlement(trip.id);
   const appSheet = useSheet<{ upiTransfer: UpiTransfer; apps: UpiApp[] }>();
   const manualSheet = useSheet<ManualPayment>();
 
   async function listInstalledApps(): Promise<UpiApp[]> {
-    const apps = Platform.OS === 'ios' ? IOS_UPI_APPS : [SYSTEM_UPI_APP];
     // iOS rejects the query for a scheme that Info.plist does not declare.
     const results = await Promise.all(
-      apps.map(({ baseUrl }) => links.canOpenUrl(baseUrl).catch(() => false)),
+      upiApps.map(({ baseUrl }) => links.canOpenUrl(baseUrl).catch(() => false)),
     );
-    return apps.filter((_app, index) => results[index]);
+    return upiApps.filter((_app, index) => results[index]);
   }
 
   /** Both writes precede the link, because the system may kill this app in the background. */
