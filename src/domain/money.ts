@@ -15,7 +15,7 @@ const RUPEE_NAME = '(?:₹|rupees?|rs|रुपये|रुपए|रु|रू
 const RUPEE_AFFIX_PATTERN = new RegExp(`^${RUPEE_NAME}|${RUPEE_NAME}$`, 'g');
 const RUPEE_CURRENCIES: readonly Currency[] = ['INR', 'NPR', 'LKR'];
 
-const integerFormatter = new Intl.NumberFormat('en-IN', { maximumFractionDigits: 0 });
+export const integerFormatter = new Intl.NumberFormat('en-IN', { maximumFractionDigits: 0 });
 
 function removeCurrencyAffixes(text: string, currency: Currency): string {
   let remainder = text.toLowerCase().replace(/\s*\/[-=]$/, '');

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import { ActionError } from '@/domain/actionError';
 import { MAX_EXPENSE_COUNT, MAX_PARTICIPANT_COUNT } from '@/domain/limits';
+import { integerFormatter } from '@/domain/money';
 
 export function getErrorMessage(t: TFunction, error: unknown): string {
   if (!(error instanceof ActionError)) return t('errors.unexpected');
@@ -18,7 +19,9 @@ export function getErrorMessage(t: TFunction, error: unknown): string {
     case 'tripFull':
       return t('errors.action.tripFull', { maxCount: MAX_PARTICIPANT_COUNT });
     case 'tooManyExpenses':
-      return t('errors.action.tooManyExpenses', { maxCount: MAX_EXPENSE_COUNT });
+      return t('errors.action.tooManyExpenses', {
+        maxCount: integerFormatter.format(MAX_EXPENSE_COUNT),
+      });
     default:
       return t(`errors.action.${reason}`);
   }

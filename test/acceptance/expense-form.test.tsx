@@ -85,7 +85,7 @@ describe('New expense', () => {
 
     await addExpense('Chai', '60');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/A trip can hold 5000 expenses/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/A trip can hold 5,000 expenses/);
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Chai');
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('60');
     expect(readExpenses()).toHaveLength(MAX_EXPENSE_COUNT);

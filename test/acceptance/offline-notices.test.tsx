@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { SCHEMA_VERSION } from '@/domain/schemas/revisions';
 
+import { pressControl } from './support/actions';
 import { applyEvent, setOnline } from './support/app';
 import { openExpenseList } from './support/expenseList';
 import { openUndownloadedTrip } from './support/offline';
@@ -57,12 +58,25 @@ describe('Download notice', () => {
 });
 
 describe('Update notice', () => {
-  it('appears when a revision has a newer schemaVersion', async () => {
+  const NOTICE = 'Update Kafila to see everything in this trip.';
+
+  async function receiveNewerRevision() {
     const { server, trip } = await openExpenseList([], 'rohan');
     const document = { revisionId: 'newer-revision', schemaVersion: SCHEMA_VERSION + 1 };
-
     await applyEvent(() => server.addDocuments(trip.id, 'expenses', [document]));
+  }
 
-    expect(screen.getByText('Update Kafila to see everything in this trip.')).toBeOnTheScreen();
+  it('appears when a revision has a newer schemaVersion', async () => {
+    await receiveNewerRevision();
+
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  it('is absent on Balances, which has its own message', async () => {
+    await receiveNewerRevision();
+
+    await pressControl('tab', 'Balances');
+
+    expect(screen.queryByText(NOTICE)).toBeNull();
   });
 });

@@ -159,3 +159,17 @@ describe('One ₹300 payment that the debtor and the creditor both record offlin
     expect(screen.queryByText(/^Possible duplicate/)).toBeNull();
   });
 });
+
+it.each([
+  ['rohan', 'Recorded by you'],
+  ['asha', 'Recorded by Rohan'],
+] as const)('shows %s the author of a payment as "%s"', async (userName, expectedText) => {
+  const { server, trip } = await openBalances(userName);
+  await applyEvent(() =>
+    server.addRevisions(trip.id, { settlements: [buildRevision(buildSettlement())] }),
+  );
+
+  await pressButton(/^Payments/);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});

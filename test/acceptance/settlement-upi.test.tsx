@@ -112,6 +112,15 @@ describe('Pay via UPI', () => {
     expect(services.textSharing.copyText).toHaveBeenCalledWith(expectedText);
     expect(services.links.openUrl).not.toHaveBeenCalled();
   });
+
+  it('confirms a copy', async () => {
+    await openAsDebtor();
+    await pressButton('Copy and pay');
+
+    await pressButton('Copy UPI ID');
+
+    expect(screen.getByText('UPI ID copied')).toBeOnTheScreen();
+  });
 });
 
 describe('No UPI app', () => {

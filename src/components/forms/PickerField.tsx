@@ -21,7 +21,6 @@ interface PickerFieldProps {
   leading?: ReactNode;
   hint?: string;
   errorMessage?: string;
-  className?: string;
   onPress: () => void;
 }
 
@@ -35,12 +34,11 @@ export function PickerField({
   leading,
   hint,
   errorMessage,
-  className,
   onPress,
 }: PickerFieldProps) {
   const { t } = useTranslation();
   return (
-    <View className={twMerge('gap-2', className)}>
+    <View className="gap-2">
       <Typography aria-hidden variant="label">
         {label}
       </Typography>

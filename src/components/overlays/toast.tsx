@@ -2,7 +2,8 @@ import { AccessibilityInfo, View } from 'react-native';
 import CheckCircleIcon from 'react-native-heroicons/outline/CheckCircleIcon';
 import ExclamationCircleIcon from 'react-native-heroicons/outline/ExclamationCircleIcon';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams, type ToastPosition } from 'react-native-toast-message';
 
 import { Icon } from '@/components/common/Icon';
 import { TextButton } from '@/components/common/TextButton';
@@ -19,9 +20,9 @@ interface ToastContent {
   action?: { label: string; onPress: () => void };
 }
 
-export function showToast(content: ToastContent): void {
+export function showToast(content: ToastContent, position: ToastPosition = 'bottom'): void {
   const visibilityTime = content.action || content.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  Toast.show({ type: 'notice', visibilityTime, props: content });
+  Toast.show({ type: 'notice', position, visibilityTime, props: content });
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 
@@ -60,6 +61,7 @@ const TOAST_CONFIG = {
 };
 
 export function ToastHost() {
+  const { top } = useSafeAreaInsets();
   const { floatingInset } = useBottomInsets();
   // The library avoids the keyboard on iOS only.
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
@@ -69,6 +71,7 @@ export function ToastHost() {
       type="notice"
       position="bottom"
       avoidKeyboard={false}
+      topOffset={top + 16}
       bottomOffset={floatingInset + keyboardHeight}
     />
   );

@@ -1,10 +1,12 @@
 import { getUnavailableReason } from './availability';
 
 it.each([
-  [{ isUpdateRequired: false, isDownloaded: true }, null],
-  [{ isUpdateRequired: false, isDownloaded: false }, 'notDownloaded'],
-  [{ isUpdateRequired: true, isDownloaded: true }, 'updateRequired'],
-  [{ isUpdateRequired: true, isDownloaded: false }, 'updateRequired'],
-])('maps %j to %s', (tripData, expectedReason) => {
+  [{ access: 'active', isUpdateRequired: false, isDownloaded: true }, null],
+  [{ access: 'active', isUpdateRequired: false, isDownloaded: false }, 'notDownloaded'],
+  [{ access: 'active', isUpdateRequired: true, isDownloaded: true }, 'updateRequired'],
+  [{ access: 'active', isUpdateRequired: true, isDownloaded: false }, 'updateRequired'],
+  [{ access: 'removed', isUpdateRequired: false, isDownloaded: true }, null],
+  [{ access: 'removed', isUpdateRequired: false, isDownloaded: false }, 'accessEnded'],
+] as const)('maps %j to %s', (tripData, expectedReason) => {
   expect(getUnavailableReason(tripData)).toBe(expectedReason);
 });

@@ -1,12 +1,14 @@
 import type { TripData } from '../tripData';
 
-export type UnavailableReason = 'updateRequired' | 'notDownloaded';
+export type UnavailableReason = 'updateRequired' | 'notDownloaded' | 'accessEnded';
 
 /** Returns why this phone's records would give wrong balances, or null if they are complete. */
 export function getUnavailableReason({
+  access,
   isUpdateRequired,
   isDownloaded,
-}: Pick<TripData, 'isUpdateRequired' | 'isDownloaded'>): UnavailableReason | null {
+}: Pick<TripData, 'access' | 'isUpdateRequired' | 'isDownloaded'>): UnavailableReason | null {
   if (isUpdateRequired) return 'updateRequired';
-  return isDownloaded ? null : 'notDownloaded';
+  if (isDownloaded) return null;
+  return access === 'active' ? 'notDownloaded' : 'accessEnded';
 }

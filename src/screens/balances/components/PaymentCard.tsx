@@ -43,13 +43,17 @@ export const PaymentCard = memo(function PaymentCard({
   const { status, method, upiTxnRef, createdAt, createdBy, authorId } = settlement;
   const isCancelled = status === 'cancelled';
   const title = text.describeTransfer(settlement, status === 'confirmed' ? 'paid' : 'unconfirmed');
+
+  function describeAuthor(action: 'recorded' | 'updated' | 'cancelled', userId: string): string {
+    return text.isUser(userId)
+      ? t(`payments.list.byUser.${action}`)
+      : t(`payments.list.byOther.${action}`, { name: text.getName(userId) });
+  }
+
   const detailLines = compact([
     `${t(`payments.methods.${method}`)} · ${formatInstant(createdAt)}`,
-    t('payments.list.recordedBy', { name: text.getName(createdBy) }),
-    authorId !== createdBy &&
-      t(isCancelled ? 'payments.list.cancelledBy' : 'payments.list.updatedBy', {
-        name: text.getName(authorId),
-      }),
+    describeAuthor('recorded', createdBy),
+    authorId !== createdBy && describeAuthor(isCancelled ? 'cancelled' : 'updated', authorId),
     upiTxnRef && t('common.fieldValue', { label: t('payments.reference.title'), value: upiTxnRef }),
   ]);
 

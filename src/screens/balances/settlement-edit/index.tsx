@@ -29,20 +29,19 @@ export function SettlementEditScreen({ route }: ScreenProps<'SettlementEdit'>) {
       }
     >
       <View className="gap-4">
-        <View className="flex-row flex-wrap gap-x-2 gap-y-3">
-          <ParticipantField
-            tripData={tripData}
-            form={form}
-            name="fromId"
-            label={t('payments.form.from')}
-          />
-          <ParticipantField
-            tripData={tripData}
-            form={form}
-            name="toId"
-            label={t('payments.form.to')}
-          />
-        </View>
+        <ParticipantField
+          tripData={tripData}
+          form={form}
+          name="fromId"
+          label={t('payments.form.from')}
+        />
+        <ParticipantField
+          tripData={tripData}
+          form={form}
+          name="toId"
+          label={t('payments.form.to')}
+        />
+
         <AmountField tripData={tripData} form={form} />
         <MethodFields form={form} currency={currency} onSubmit={submitAction.run} />
       </View>

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import LockClosedIcon from 'react-native-heroicons/outline/LockClosedIcon';
 import UserPlusIcon from 'react-native-heroicons/outline/UserPlusIcon';
 
-import { Banner } from '@/components/common/Banner';
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { ScrollScreen } from '@/components/layout/Screen';
 import { ClaimReviewPrompt } from '@/components/membership/ClaimReviewPrompt';
 import { DownloadSkeleton } from '@/components/sync/DownloadSkeleton';
+import { ReadOnlyNotice } from '@/components/sync/ReadOnlyNotice';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { useAccountState } from '@/hooks/useAccount';
 import { useTrip } from '@/hooks/useTrip';
@@ -20,8 +19,7 @@ export function MembersScreen({ navigation, route }: ScreenProps<'Members'>) {
   const { t } = useTranslation();
   const tripData = useTrip(tripId);
   const isOnline = useAccountState((state) => state.isOnline);
-  const { access } = tripData;
-  const isEditable = access === 'active';
+  const isEditable = tripData.access === 'active';
   const isAwaitingMembers = isEditable && tripData.members.length === 0;
 
   return (
@@ -38,9 +36,7 @@ export function MembersScreen({ navigation, route }: ScreenProps<'Members'>) {
       }
     >
       <SyncBanner />
-      {!isEditable && (
-        <Banner tone="other" icon={LockClosedIcon} message={t(`sync.notices.${access}`)} />
-      )}
+      <ReadOnlyNotice tripData={tripData} />
       <ClaimReviewPrompt tripData={tripData} />
       {isAwaitingMembers && isOnline && <DownloadSkeleton />}
       {isAwaitingMembers && !isOnline && (

@@ -3,7 +3,9 @@ import { ScrollView, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { HeroScreen } from '@/components/layout/HeroScreen';
+import { DownloadNotice } from '@/components/sync/DownloadNotice';
 import { DownloadSkeleton } from '@/components/sync/DownloadSkeleton';
+import { ReadOnlyNotice } from '@/components/sync/ReadOnlyNotice';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { useIsDownloading } from '@/hooks/useIsDownloading';
 import { useTrip } from '@/hooks/useTrip';
@@ -13,7 +15,7 @@ import { ExpensesSegment } from '@/screens/expenses/list';
 import { ItinerarySegment } from '@/screens/itinerary/timeline';
 
 import { GuestClaimPrompts } from './components/GuestClaimPrompts';
-import { TripNotices } from './components/TripNotices';
+import { ReplacedEditNotice } from './components/ReplacedEditNotice';
 import { TripTitleBar } from './components/TripTitleBar';
 
 const SEGMENT_COMPONENTS = {
@@ -47,7 +49,10 @@ export function TripHomeScreen({ navigation, route }: ScreenProps<'TripHome'>) {
       }
     >
       <SyncBanner className="mx-4 mt-3" />
-      <TripNotices tripData={tripData} />
+      <ReadOnlyNotice tripData={tripData} className="mx-4 mt-3" />
+      {tripData.access === 'active' && <ReplacedEditNotice tripData={tripData} />}
+      {/* The Balances segment gives the same reason in place of its content. */}
+      {segment !== 'balances' && <DownloadNotice tripData={tripData} className="mx-4 mt-3" />}
       <GuestClaimPrompts tripData={tripData} />
       <View className="flex-1">
         {isDownloading ? (

@@ -10,7 +10,7 @@ import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { FieldError } from '@/components/forms/FieldError';
 import { FormTextField } from '@/components/forms/FormTextField';
-import { detectChannel } from '@/domain/contact';
+import { detectChannel, formatContactAddress } from '@/domain/contact';
 import { useSession } from '@/hooks/useStores';
 
 import { useContactForm } from '../hooks/useContactForm';
@@ -21,7 +21,7 @@ export function ContactForm() {
   const { t } = useTranslation();
   const expiredContact = useSession((state) => state.expiredContact);
   const hasPendingInvite = useSession((state) => state.pendingInviteCode !== null);
-  const { control, submitAction } = useContactForm(expiredContact ?? '');
+  const { control, submitAction } = useContactForm(formatContactAddress(expiredContact ?? ''));
   const contactText = useWatch({ control, name: 'contact' });
   const isEmail = detectChannel(contactText) === 'email';
 

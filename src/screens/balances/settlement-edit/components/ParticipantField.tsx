@@ -46,7 +46,6 @@ export function ParticipantField({
         leading={<Avatar participant={roster.participantsById.get(field.value)} size="small" />}
         errorMessage={fieldState.error?.message}
         onPress={sheet.open}
-        className="shrink grow basis-[168px]"
       />
       <ChoiceSheet
         {...sheet.controls}

@@ -19,12 +19,17 @@ export function NoExpenses({ tripData }: { tripData: TripData }) {
   const navigation = useAppNavigation();
   const { userId } = useAccount();
   const { id: tripId, budgetMinor, currency } = tripData.trip;
+  const messageKey = getMessageKey(tripData);
 
   return (
     <EmptyState
       illustration="expenses"
-      title={t('expenses.empty.title')}
-      message={t(`expenses.empty.${getMessageKey(tripData)}`)}
+      title={t(
+        messageKey === 'notDownloadedMessage'
+          ? 'expenses.empty.notDownloadedTitle'
+          : 'expenses.empty.title',
+      )}
+      message={t(`expenses.empty.${messageKey}`)}
     >
       {budgetMinor !== null && (
         <TextButton

@@ -15,7 +15,8 @@ export function useAccountDeletion() {
   // Both outcomes are toasts, which still appear if the user leaves the screen during the request.
   const deleteAction = useAsyncAction(async () => {
     await deleteAccount();
-    showToast({ message: t('settings.deletion.done') });
+    // At the bottom, the toast would cover the sign-in form.
+    showToast({ message: t('settings.deletion.done') }, 'top');
   });
 
   const confirmAction = useAsyncAction(async () => {
