@@ -1,18 +1,11 @@
-import type { Page } from '@playwright/test';
-
 import { getButton, getInput, getVisibleText, openTrip } from '@test/e2e/support/actions';
 import { createTrip, createUser, writeDocuments, writeGuest, writeRevisions } from '@test/emulator';
 import { buildGuest } from '@test/factories/documents';
 import { buildExpense, buildRevision, buildSettlement } from '@test/factories/records';
 
+import { scrollIntoView } from './support/actions';
 import { captureScreen, test } from './support/fixtures';
-
-const LONG_NAME = 'Venkatanarasimha Rajuvaripeta Subrahmanyam Chandrasekhar Rao';
-
-async function scrollToEnd(page: Page) {
-  await page.mouse.move(160, 450);
-  await page.mouse.wheel(0, 3_000);
-}
+import { LONG_NAME } from './support/longTexts';
 
 test('paying by UPI', async ({ openPhone, demoUsers, t }) => {
   const page = await openPhone(demoUsers.asha);
@@ -41,6 +34,10 @@ test('paying by UPI', async ({ openPhone, demoUsers, t }) => {
   await captureScreen(page, 'balances-undo');
 
   await getButton(page, t('payments.undo.keep')).click();
+  await getButton(page, t('payments.restore.label')).click();
+  await captureScreen(page, 'balances-restore');
+
+  await getButton(page, t('payments.restore.keep')).click();
   await getButton(page, t('payments.reference.add')).click();
   await captureScreen(page, 'balances-reference');
 
@@ -52,6 +49,29 @@ test('paying by UPI', async ({ openPhone, demoUsers, t }) => {
   await page.reload();
   await openTrip(page, t('trips.home.segments.balances'), 'Jaisalmer');
   await captureScreen(page, 'balances-settled');
+});
+
+test('paying on iOS', async ({ openPhone, demoUsers, t }) => {
+  const page = await openPhone(demoUsers.asha);
+  await page.goto('/?scenario=ios-upi-apps');
+  await openTrip(page, t('trips.home.segments.balances'));
+  await getButton(page, t('balances.transfer.pay')).click();
+  await captureScreen(page, 'balances-choose-app');
+
+  await getButton(page, 'PhonePe').click();
+  await getButton(page, 'Return to Kafila').click();
+  await getButton(page, t('payments.status.pending')).click();
+  await captureScreen(page, 'balances-pending');
+});
+
+test('paying without a link', async ({ openPhone, demoUsers, t }) => {
+  const page = await openPhone(demoUsers.asha);
+  await openTrip(page, t('trips.home.segments.balances'));
+  await getButton(page, t('balances.transfer.copyDetails')).click();
+  await captureScreen(page, 'balances-copy-and-pay');
+
+  await getButton(page, t('payments.copy.vpa.label')).click();
+  await captureScreen(page, 'balances-copied');
 });
 
 test('a family with long names and large amounts', async ({ openPhone, appLocale, t }) => {
@@ -69,6 +89,12 @@ test('a family with long names and large amounts', async ({ openPhone, appLocale
   await getInput(page, t('common.amount')).fill('1,23,500');
   await getButton(page, t('payments.form.submit')).click();
   await captureScreen(page, 'balances-record-error');
+
+  await page.getByRole('button', { name: t('payments.form.choose') }).click();
+  await captureScreen(page, 'balances-record-payee');
+
+  await page.getByRole('radio', { name: LONG_NAME }).click();
+  await captureScreen(page, 'balances-record-long-name');
 
   await getButton(page, t('common.close')).click();
   await getButton(page, t('common.discard.confirm')).click();
@@ -112,11 +138,11 @@ test('a family with long names and large amounts', async ({ openPhone, appLocale
   await getVisibleText(page, t('balances.combined', { personCount: 2 })).click();
   await captureScreen(page, 'balances-detail');
 
-  await scrollToEnd(page);
+  await scrollIntoView(getVisibleText(page, t('balances.detail.lines')));
   await captureScreen(page, 'balances-detail-lines');
 
   await getButton(page, t('common.back')).click();
-  await scrollToEnd(page);
+  await scrollIntoView(getButton(page, t('balances.transfer.request')).last());
   await captureScreen(page, 'balances-no-vpa');
 });
 
@@ -147,5 +173,6 @@ test('settling the last debt', async ({ openPhone, appLocale, t }) => {
   const newerRevision = { ...expense, schemaVersion: 2 };
   await writeDocuments([[`trips/${trip.id}/expenses/newer-revision`, newerRevision]]);
   await getVisibleText(page, t('balances.unavailable.updateRequired.title')).waitFor();
+  await getVisibleText(page, t('payments.saved.confirmed')).waitFor({ state: 'hidden' });
   await captureScreen(page, 'balances-update-required');
 });

@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import { getButton, getInput, openTrip } from '@test/e2e/support/actions';
 import { attachFromGallery } from '@test/e2e/support/receipts';
 
+import { scrollIntoView } from './support/actions';
 import { captureScreen, test } from './support/fixtures';
 
 async function openExpenseForm(page: Page, t: TFunction) {
@@ -60,6 +61,38 @@ test('splits', async ({ openPhone, demoUsers, t }) => {
   await captureScreen(page, 'form-discard');
 });
 
+test('missing fields', async ({ openPhone, demoUsers, t }) => {
+  const page = await openPhone(demoUsers.asha);
+  await openTrip(page, t('trips.home.segments.expenses'));
+  await getButton(page, t('expenses.add')).click();
+  await captureScreen(page, 'form-empty');
+
+  await getButton(page, t('common.save')).click();
+  await captureScreen(page, 'form-missing-fields');
+
+  await getButton(page, t('expenseEdit.split.selectNone')).click();
+  await scrollIntoView(page.getByRole('switch'));
+  await captureScreen(page, 'form-no-participants');
+});
+
+test('refund', async ({ openPhone, demoUsers, t }) => {
+  const page = await openPhone(demoUsers.asha);
+  await openTrip(page, t('trips.home.segments.expenses'));
+  await getButton(page, /Taxi from Kaza/).click();
+  await getButton(page, t('expenses.detail.addRefund')).click();
+  await captureScreen(page, 'form-refund');
+
+  await getButton(page, /INR/).click();
+  await page.getByRole('radio', { name: 'USD' }).click();
+  await page.getByRole('tab', { name: t('expenseEdit.conversion.charged') }).click();
+  await getInput(page, t('common.amount')).fill('20');
+  await getInput(page, t('expenseEdit.conversion.chargedLabel')).fill('1,712.40');
+  await captureScreen(page, 'form-charged-amount');
+
+  await getButton(page, t('expenseEdit.refund.otherIsPayer', { name: 'Rohan' })).click();
+  await captureScreen(page, 'form-recipient-sheet');
+});
+
 test('receipts', async ({ openPhone, demoUsers, t }) => {
   const page = await openPhone(demoUsers.asha);
   await openExpenseForm(page, t);
@@ -75,6 +108,8 @@ test('receipts', async ({ openPhone, demoUsers, t }) => {
   await captureScreen(page, 'receipts-form');
 
   await getButton(page, t('common.save')).click();
+  await captureScreen(page, 'receipts-list');
+
   await getButton(page, /Chai and momos/)
     .first()
     .click();
@@ -82,4 +117,7 @@ test('receipts', async ({ openPhone, demoUsers, t }) => {
 
   await getButton(page, t('receipts.position', { number: 1, total: 2 })).click();
   await captureScreen(page, 'receipts-viewer');
+
+  await getButton(page, t('common.delete')).click();
+  await captureScreen(page, 'receipts-delete');
 });

@@ -1,22 +1,14 @@
-import type { Page } from '@playwright/test';
-
 import type { Locale } from '@/domain/schemas/fields';
 import { splitByWeights } from '@/domain/splits';
 import { getButton, getInput, getVisibleText, openTrip } from '@test/e2e/support/actions';
+import { enableAirplaneMode } from '@test/e2e/support/airplaneMode';
 import { createTrip, createUser, writeGuest, writeMember, writeRevisions } from '@test/emulator';
 import { buildGuest, buildMember } from '@test/factories/documents';
 import { buildExpense, buildRevision } from '@test/factories/records';
 
+import { scrollIntoView } from './support/actions';
 import { captureScreen, test } from './support/fixtures';
-
-const LONG_NAME = 'Venkata Narasimha Raju Subrahmanyam Chakravarthy Bhattacharj';
-
-function scrollToLastItem(page: Page): Promise<void> {
-  return page
-    .getByRole('listitem')
-    .last()
-    .evaluate((element) => element.scrollIntoView());
-}
+import { LONG_NAME } from './support/longTexts';
 
 /** A long trip over its budget, with the longest name, the largest amount and every expense form. */
 async function seedNepalTrip(locale: Locale) {
@@ -70,10 +62,16 @@ async function seedNepalTrip(locale: Locale) {
     }),
     buildSeedRevision({ title: 'Permits', category: 'other', date: '2027-01-05' }),
   ];
+  const receiptCount = {
+    id: 'receipt-count',
+    expenseId: refund.id,
+    deviceId: 'other-phone',
+    count: 2,
+  };
   await Promise.all([
     writeGuest(trip.id, guest),
     writeMember(trip.id, formerMember),
-    writeRevisions(trip.id, { expenses }),
+    writeRevisions(trip.id, { expenses, receiptCounts: [buildRevision(receiptCount)] }),
   ]);
   return { owner, trip, refund };
 }
@@ -103,7 +101,7 @@ test('list, detail and spending', async ({ openPhone, demoUsers, t }) => {
   await getButton(page, /Taxi from Kaza/).click();
   await captureScreen(page, 'expenses-detail');
 
-  await page.context().setOffline(true);
+  await enableAirplaneMode(page);
   await getButton(page, t('common.delete')).click();
   await captureScreen(page, 'expenses-undo');
 
@@ -113,7 +111,7 @@ test('list, detail and spending', async ({ openPhone, demoUsers, t }) => {
   await getVisibleText(page, t('expenses.tripTotal')).click();
   await captureScreen(page, 'spending-top');
 
-  await scrollToLastItem(page);
+  await scrollIntoView(page.getByRole('listitem').last());
   await captureScreen(page, 'spending-bottom');
 
   await getButton(page, t('spending.budget.edit')).click();
@@ -130,7 +128,7 @@ test('limits and every expense form', async ({ openPhone, appLocale, t }) => {
   await getVisibleText(page, t('expenses.tripTotal')).click();
   await captureScreen(page, 'spending-limits-top');
 
-  await scrollToLastItem(page);
+  await scrollIntoView(page.getByRole('listitem').last());
   await captureScreen(page, 'spending-limits-bottom');
 
   await getButton(page, t('common.back')).click();

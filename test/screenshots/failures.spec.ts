@@ -1,4 +1,4 @@
-import { getButton, getVisibleText, openTrip } from '@test/e2e/support/actions';
+import { getButton, getInput, getVisibleText, openTrip } from '@test/e2e/support/actions';
 import { adminAuth, createUser } from '@test/emulator';
 
 import { captureScreen, test } from './support/fixtures';
@@ -15,6 +15,13 @@ test('render error', async ({ openPhone, appLocale, t }) => {
   await captureScreen(page, 'failure-render');
 });
 
+test('missing settings', async ({ openPhone, t }) => {
+  const page = await openPhone();
+  await page.goto('/?scenario=missing-settings');
+  await getVisibleText(page, t('errors.missingSettings.title')).waitFor();
+  await captureScreen(page, 'failure-settings');
+});
+
 test('expired session', async ({ openPhone, demoUsers, t }) => {
   const page = await openPhone(demoUsers.asha);
   await adminAuth.updateUser(demoUsers.asha.id, { disabled: true });
@@ -25,13 +32,24 @@ test('expired session', async ({ openPhone, demoUsers, t }) => {
 
 test('no UPI app', async ({ openPhone, demoUsers, t }) => {
   const page = await openPhone(demoUsers.asha);
+  await page.goto('/?scenario=no-other-apps');
   await openTrip(page, t('trips.home.segments.balances'));
-  // The stand-in UPI app is a dialog.
-  await page.evaluate(() => {
-    HTMLDialogElement.prototype.showModal = () => {
-      throw new Error('no app handles the link');
-    };
-  });
   await getButton(page, t('balances.transfer.pay')).click();
   await captureScreen(page, 'failure-no-upi-app');
+});
+
+test('full storage', async ({ openPhone, demoUsers, t }) => {
+  const page = await openPhone(demoUsers.asha);
+  await openTrip(page, t('trips.home.segments.expenses'));
+  await getButton(page, /Taxi from Kaza/).click();
+  await getButton(page, t('common.edit')).click();
+  await getInput(page, t('common.amount')).fill('3800');
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('storage quota exceeded');
+    };
+  });
+  await getButton(page, t('common.save')).click();
+  await getVisibleText(page, t('errors.action.storageFailed')).waitFor();
+  await captureScreen(page, 'failure-storage');
 });

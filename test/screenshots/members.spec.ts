@@ -1,38 +1,8 @@
-import type { Page } from '@playwright/test';
-
-import type { Locale } from '@/domain/schemas/fields';
 import { getButton, getInput, getVisibleText, openTrip } from '@test/e2e/support/actions';
-import { createTrip, createUser, writeGuest, writeRevisions } from '@test/emulator';
-import { buildGuest } from '@test/factories/documents';
-import { buildExpense, buildRevision } from '@test/factories/records';
+import { disableAirplaneMode, enableAirplaneMode } from '@test/e2e/support/airplaneMode';
 
+import { clickSheetButton } from './support/actions';
 import { captureScreen, test } from './support/fixtures';
-
-const LONG_NAME = 'Venkatanarasimha Rajuvaripeta Subrahmanyam Chandrasekhar Rao';
-
-function clickSheetButton(page: Page, name: string): Promise<void> {
-  return getButton(page.getByRole('dialog'), name).click();
-}
-
-/** Asha added Venkat before the member with `LONG_NAME` joined, who owes ₹1,00,00,000. */
-async function seedLateMember(locale: Locale) {
-  const asha = await createUser({ upiVpa: 'asha@examplebank', locale });
-  const lateMember = await createUser({
-    displayName: LONG_NAME,
-    upiVpa: 'venkatanarasimha.rajuvaripeta@examplebank',
-    locale,
-  });
-  const trip = await createTrip([asha, lateMember]);
-  await writeGuest(trip.id, buildGuest({ displayName: 'Venkat', ownerId: asha.id }));
-  await writeGuest(trip.id, buildGuest({ ownerId: asha.id, delegateId: asha.id, joinedAt: 2_000 }));
-  const expense = buildExpense({
-    amountMinor: 1_000_000_000,
-    payerId: asha.id,
-    participantIds: [lateMember.id],
-  });
-  await writeRevisions(trip.id, { expenses: [buildRevision(expense)] });
-  return { asha, lateMember };
-}
 
 test('members and guests', async ({ openPhone, demoUsers, t }) => {
   const page = await openPhone(demoUsers.asha);
@@ -60,7 +30,7 @@ test('members and guests', async ({ openPhone, demoUsers, t }) => {
   await captureScreen(page, 'members-guest-delegate');
 
   await page.getByRole('radio', { name: t('common.you'), exact: true }).click();
-  await page.context().setOffline(true);
+  await enableAirplaneMode(page);
   await getButton(page, t('members.guest.addAnother')).click();
   await captureScreen(page, 'members-guest-added');
 
@@ -71,13 +41,15 @@ test('members and guests', async ({ openPhone, demoUsers, t }) => {
   await clickSheetButton(page, t('members.actions.removeParticipant'));
   await captureScreen(page, 'members-remove-offline');
 
-  await page.context().setOffline(false);
+  await disableAirplaneMode(page);
   await clickSheetButton(page, t('members.remove.confirm'));
   await getVisibleText(page, t('members.list.pastTitle')).waitFor();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await captureScreen(page, 'members-past');
 
   await openOptions('Asha');
+  await captureScreen(page, 'members-own-menu');
+
   await clickSheetButton(page, t('members.actions.chooseDelegate'));
   await captureScreen(page, 'members-own-delegate');
 });
@@ -105,44 +77,19 @@ test('trip menu', async ({ openPhone, demoUsers, t }) => {
   await page.getByRole('radio', { name: 'Rohan' }).click();
   await clickSheetButton(page, t('members.leave.confirm'));
   await openMenu();
+  await captureScreen(page, 'members-trip-menu-read-only');
+
   await clickSheetButton(page, t('members.actions.removeLocalTrip'));
   await captureScreen(page, 'members-trip-remove-copy');
 
   await clickSheetButton(page, t('common.cancel'));
   await getButton(page, t('trips.home.members')).click();
   await captureScreen(page, 'members-trip-read-only');
-});
 
-test('guest claims', async ({ openPhone, appLocale, t }) => {
-  const { asha, lateMember } = await seedLateMember(appLocale);
-  const page = await openPhone(lateMember);
-  await openTrip(page, t('trips.home.segments.expenses'));
-  await getVisibleText(page, t('members.claim.prompt')).waitFor();
-  await captureScreen(page, 'members-claim-prompt');
+  await getButton(page, t('common.back')).click();
+  await page.getByRole('tab', { name: t('trips.home.segments.balances') }).click();
+  await captureScreen(page, 'balances-read-only');
 
-  await getButton(page, t('trips.home.members')).click();
-  await captureScreen(page, 'members-claim-entry');
-
-  await getButton(page, t('members.claim.question')).click();
-  await captureScreen(page, 'members-claim-question');
-
-  await page.getByRole('radio', { name: 'Venkat' }).click();
-  await captureScreen(page, 'members-claim-waiting');
-
-  const ownerPage = await openPhone(asha);
-  await openTrip(ownerPage, t('trips.home.segments.expenses'));
-  await getButton(ownerPage, t('members.review.open')).click();
-  await captureScreen(ownerPage, 'members-claim-review');
-
-  await clickSheetButton(ownerPage, t('members.review.confirm'));
-  await getButton(ownerPage, t('trips.home.members')).click();
-  const optionsButton = getButton(ownerPage, t('members.list.options', { name: LONG_NAME }));
-  await optionsButton.click();
-  await clickSheetButton(ownerPage, t('members.actions.unlinkGuest'));
-  await captureScreen(ownerPage, 'members-claim-unlink');
-
-  await clickSheetButton(ownerPage, t('common.cancel'));
-  await optionsButton.click();
-  await clickSheetButton(ownerPage, t('members.actions.removeParticipant'));
-  await captureScreen(ownerPage, 'members-remove-long-name');
+  await getButton(page, t('common.back')).click();
+  await captureScreen(page, 'start-trip-list-read-only');
 });

@@ -1,22 +1,12 @@
-import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
-
-import { getButton, getInput, getVisibleText, openTrip } from '@test/e2e/support/actions';
+import { getButton, getVisibleText, openTrip } from '@test/e2e/support/actions';
 import { disableAirplaneMode, enableAirplaneMode } from '@test/e2e/support/airplaneMode';
-import { createTrip, writeDocuments } from '@test/emulator';
+import { createTrip, writeDocuments, writeMember } from '@test/emulator';
+import { buildMember } from '@test/factories/documents';
 
+import { addExpense, COMMIT_URL_PATTERN, denyRequest } from './support/actions';
 import { captureScreen, test } from './support/fixtures';
 
-const COMMIT_URL_PATTERN = /documents:commit/;
 const LISTEN_URL_PATTERN = /Listen\/channel/;
-
-async function addExpense(page: Page, t: TFunction, title: string, amountText: string) {
-  await getButton(page, t('expenses.add')).click();
-  await getInput(page, t('common.amount')).fill(amountText);
-  await getInput(page, t('expenseEdit.title')).fill(title);
-  await getButton(page, t('common.save')).click();
-  await getButton(page, t('common.save')).waitFor({ state: 'detached' });
-}
 
 test('offline and retrying', async ({ openPhone, demoUsers, t }) => {
   const page = await openPhone(demoUsers.asha);
@@ -45,9 +35,7 @@ test('offline and retrying', async ({ openPhone, demoUsers, t }) => {
   await getButton(page, t('sync.retryNow')).waitFor();
   await captureScreen(page, 'offline-retry-chip');
 
-  await page.route(COMMIT_URL_PATTERN, (route) =>
-    route.fulfill({ status: 403, json: { error: { status: 'PERMISSION_DENIED' } } }),
-  );
+  await page.route(COMMIT_URL_PATTERN, denyRequest);
   await getButton(page, t('sync.failedChanges', { count: 3 })).click();
   await captureScreen(page, 'offline-failed-ops');
 
@@ -73,6 +61,27 @@ test('not downloaded', async ({ openPhone, demoUsers, t }) => {
   await enableAirplaneMode(page);
   await getVisibleText(page, t('sync.notices.notDownloaded')).waitFor();
   await captureScreen(page, 'offline-not-downloaded');
+
+  await page.getByRole('tab', { name: t('trips.home.segments.itinerary') }).click();
+  await captureScreen(page, 'offline-not-downloaded-itinerary');
+
+  await page.getByRole('tab', { name: t('trips.home.segments.balances') }).click();
+  await captureScreen(page, 'offline-not-downloaded-balances');
+
+  await getButton(page, t('trips.home.members')).click();
+  await captureScreen(page, 'offline-not-downloaded-members');
+
+  await getButton(page, t('common.back')).click();
+  await disableAirplaneMode(page);
+  await captureScreen(page, 'offline-downloading');
+
+  await writeMember(trip.id, buildMember({ userId: demoUsers.asha.id, status: 'removed' }));
+  await writeDocuments([[`trips/${trip.id}`, { ...trip, memberIds: [trip.ownerId], version: 2 }]]);
+  await page.unroute(LISTEN_URL_PATTERN);
+  await page.reload();
+  await openTrip(page, t('trips.home.segments.balances'), trip.name);
+  await getVisibleText(page, t('sync.notices.removed')).waitFor();
+  await captureScreen(page, 'offline-removed-before-download');
 });
 
 test('read-only', async ({ openPhone, demoUsers, t }) => {

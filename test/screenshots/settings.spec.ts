@@ -2,13 +2,13 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { getButton, getInput, getVisibleText } from '@test/e2e/support/actions';
+import { enableAirplaneMode } from '@test/e2e/support/airplaneMode';
 import { createTrip, createUser, writeDocuments, writeRevisions } from '@test/emulator';
 import { buildExpense, buildRevision } from '@test/factories/records';
 
+import { scrollIntoView, suspendRequests } from './support/actions';
 import { captureScreen, test } from './support/fixtures';
-
-const LONG_NAME = 'Venkatanarasimha Rajuvaripeta Lakshminarayana Subrahmanyam K';
-const LONG_TRIP_NAME = 'Leh, Nubra and Pangong with the whole family, for Dadi at 80';
+import { LONG_NAME, LONG_TRIP_NAME } from './support/longTexts';
 
 function openSettings(page: Page, t: TFunction) {
   return page.getByRole('tab', { name: t('trips.tabs.Settings') }).click();
@@ -39,6 +39,10 @@ test('settings', async ({ openPhone, demoUsers, t }) => {
   await captureScreen(page, 'settings-export-trips');
 
   await page.getByRole('radio', { name: 'Spiti Valley' }).click();
+  await getButton(page, t('exporting.submit')).click();
+  await captureScreen(page, 'settings-export-done');
+
+  await getVisibleText(page, t('exporting.done')).waitFor({ state: 'hidden' });
   await getButton(page, t('common.back')).click();
   await getButton(page, t('settings.signOut.label')).click();
   await captureScreen(page, 'settings-sign-out');
@@ -49,12 +53,39 @@ test('settings', async ({ openPhone, demoUsers, t }) => {
 
   await getButton(page, t('settings.deletion.label')).click();
   await captureScreen(page, 'settings-delete-confirm');
+
+  const denyRequests = await suspendRequests(page, /deleteAccount/);
+  await getButton(page, t('settings.deletion.confirm')).click();
+  await scrollIntoView(getButton(page, t('settings.deletion.pending')));
+  await captureScreen(page, 'settings-delete-pending');
+
+  await denyRequests();
+  await getVisibleText(page, t('errors.action.invalidRequest')).waitFor();
+  await captureScreen(page, 'settings-delete-failed');
+
+  await page.unrouteAll();
+  await getButton(page, t('settings.deletion.label')).click();
+  await getButton(page, t('settings.deletion.confirm')).click();
+  await getVisibleText(page, t('settings.deletion.done')).waitFor();
+  await captureScreen(page, 'settings-delete-done');
 });
+
+for (const status of ['pending', 'failed']) {
+  test(`${status} export`, async ({ openPhone, demoUsers, t }) => {
+    const page = await openPhone(demoUsers.asha);
+    await page.goto(`/?scenario=${status}-export`);
+    await getVisibleText(page, t('trips.list.settled')).waitFor();
+    await openSettings(page, t);
+    await getButton(page, t('exporting.title')).click();
+    await getButton(page, t('exporting.submit')).click();
+    await captureScreen(page, `settings-export-${status}`);
+  });
+}
 
 test('settings without trips, offline', async ({ openPhone, appLocale, t }) => {
   const page = await openPhone(await createUser({ locale: appLocale }));
   await getButton(page, t('trips.list.empty.create')).waitFor();
-  await page.context().setOffline(true);
+  await enableAirplaneMode(page);
   await openSettings(page, t);
   await page.getByRole('button', { name: t('settings.editProfile') }).click();
   await getInput(page, t('auth.profile.nameLabel')).fill('');
@@ -75,7 +106,7 @@ test('settings without trips, offline', async ({ openPhone, appLocale, t }) => {
 
   await getButton(page, t('common.cancel')).click();
   await getButton(page, t('settings.deletion.label')).click();
-  await getButton(page, t('settings.deletion.label')).scrollIntoViewIfNeeded();
+  await scrollIntoView(getButton(page, t('settings.deletion.label')));
   await captureScreen(page, 'settings-delete-offline');
 });
 
@@ -96,7 +127,7 @@ test('settings with an incomplete trip', async ({ openPhone, appLocale, t }) => 
 
   await getButton(page, t('settings.deletion.exportFirst')).click();
   await page.getByRole('radio', { name: 'JSON' }).click();
-  await page.context().setOffline(true);
+  await enableAirplaneMode(page);
   await captureScreen(page, 'settings-export-omitted');
 
   await openScopeSheet(page, t);

@@ -1,7 +1,10 @@
 import { getButton, getInput, getVisibleText, openTrip, signIn } from '@test/e2e/support/actions';
-import { createUser, generatePhoneNumber, readLatestCode } from '@test/emulator';
+import { enableAirplaneMode } from '@test/e2e/support/airplaneMode';
+import { createTrip, createUser, generatePhoneNumber, readLatestCode } from '@test/emulator';
 
+import { clickSheetButton, suspendRequests } from './support/actions';
 import { captureScreen, test } from './support/fixtures';
+import { LONG_TRIP_NAME } from './support/longTexts';
 
 test('sign-in', async ({ openPhone, t }) => {
   const page = await openPhone();
@@ -26,9 +29,12 @@ test('first trip', async ({ openPhone, appLocale, t }) => {
   await captureScreen(page, 'start-no-trips');
 
   await getButton(page, t('trips.list.empty.create')).click();
-  await getInput(page, t('trips.form.nameLabel')).fill(
-    'Leh, Nubra and Pangong with the whole family, for Dadi at 80',
-  );
+  await captureScreen(page, 'start-new-trip-empty');
+
+  await getButton(page, t('trips.form.create')).click();
+  await captureScreen(page, 'start-new-trip-errors');
+
+  await getInput(page, t('trips.form.nameLabel')).fill(LONG_TRIP_NAME);
   await getButton(page, / 12 /).click();
   await getButton(page, / 18 /).click();
   await captureScreen(page, 'start-new-trip');
@@ -37,7 +43,7 @@ test('first trip', async ({ openPhone, appLocale, t }) => {
   await captureScreen(page, 'start-currency');
 
   await page.getByRole('radio', { name: 'INR' }).click();
-  await page.context().setOffline(true);
+  await enableAirplaneMode(page);
   await getButton(page, t('trips.form.create')).click();
   await getButton(page, t('invite.title')).click();
   await captureScreen(page, 'start-invite-pending');
@@ -61,6 +67,31 @@ test('trip list and invites', async ({ openPhone, demoUsers, t }) => {
 
   await getButton(page, t('invite.join.enterAnother')).click();
   await captureScreen(page, 'start-join');
+
+  await getInput(page, t('invite.join.codeLabel')).fill('Spiti');
+  await getButton(page, t('invite.join.submit')).click();
+  await captureScreen(page, 'start-join-error');
+});
+
+test('joining and rejoining', async ({ openPhone, appLocale, t }) => {
+  const { inviteCode } = await createTrip([await createUser()], { name: LONG_TRIP_NAME });
+  const page = await openPhone(await createUser({ displayName: 'Rohan', locale: appLocale }));
+  await suspendRequests(page, /joinTrip/);
+  await page.goto(`/join/${inviteCode}`);
+  await getVisibleText(page, t('invite.join.joiningTitle')).waitFor();
+  await captureScreen(page, 'start-joining');
+
+  await page.unrouteAll();
+  await getVisibleText(page, t('invite.join.joined')).waitFor();
+  await captureScreen(page, 'start-joined');
+
+  await getButton(page, t('trips.home.menu')).click();
+  await clickSheetButton(page, t('members.actions.leaveTrip'));
+  await clickSheetButton(page, t('members.leave.confirm'));
+  await getVisibleText(page, t('sync.notices.left')).waitFor();
+  await page.goto(`/join/${inviteCode}`);
+  await getVisibleText(page, t('invite.join.rejoinTitle')).waitFor();
+  await captureScreen(page, 'start-rejoin');
 });
 
 test('invited while signed out', async ({ openPhone, t }) => {
