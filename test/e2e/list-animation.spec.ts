@@ -12,6 +12,7 @@ import { seedDinner, seedTrip } from './support/seed';
 async function recordAnimatedTexts(page: Page): Promise<string[]> {
   const texts: string[] = [];
   await page.exposeFunction('recordText', (text: string) => texts.push(text));
+  // A string, because `recordText` has no type in the page.
   await page.evaluate(
     "addEventListener('animationstart', ({ target }) => recordText(target.textContent))",
   );

@@ -3,7 +3,13 @@ import { createTrip, createUser, writeRevisions } from '@test/emulator';
 import { buildEdit } from '@test/factories/history';
 import { buildActivity, buildExpense, buildRevision } from '@test/factories/records';
 
-import { addExpense, COMMIT_URL_PATTERN, denyRequest, suspendRequests } from './support/actions';
+import {
+  addExpense,
+  COMMIT_URL_PATTERN,
+  denyRequest,
+  suspendRequests,
+  submitPayment,
+} from './support/actions';
 import { captureScreen, test } from './support/fixtures';
 
 test('a refused trip', async ({ openPhone, appLocale, t }) => {
@@ -39,7 +45,7 @@ test('a refused payment', async ({ openPhone, demoUsers, t }) => {
   const denyRequests = await suspendRequests(page, COMMIT_URL_PATTERN);
   await getButton(page, t('balances.transfer.copyDetails')).click();
   await getButton(page, t('payments.manual.recordUpi')).click();
-  await getButton(page, t('payments.form.submit')).click();
+  await submitPayment(page, t);
   await getVisibleText(page, t('payments.pendingCount', { pendingCount: 1 })).click();
   await getButton(page, t('payments.reference.add')).click();
   await denyRequests();

@@ -1,12 +1,14 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { twJoin } from 'tailwind-merge';
 
 import { Illustration, type IllustrationName } from '@/components/artwork/Illustration';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { Typography } from './Typography';
 
 interface EmptyStateProps {
-  illustration: IllustrationName;
+  illustration?: IllustrationName;
   title: string;
   message: string;
 }
@@ -18,16 +20,24 @@ export function EmptyState({
   message,
   children,
 }: PropsWithChildren<EmptyStateProps>) {
+  const isNarrow = useIsNarrow();
   return (
-    <View className="grow items-center justify-center px-4 py-6">
-      <Illustration name={illustration} />
-      <Typography role="heading" variant="title" className="mt-6 text-center">
-        {title}
-      </Typography>
-      <Typography color="foregroundMuted" className="mt-1.5 text-center">
-        {message}
-      </Typography>
-      {children !== undefined && <View className="mt-6 gap-3 self-stretch">{children}</View>}
+    <View
+      className={twJoin(
+        'grow items-center justify-center px-4',
+        isNarrow ? 'gap-4 py-3' : 'gap-6 py-6',
+      )}
+    >
+      {illustration && <Illustration name={illustration} />}
+      <View className="gap-1.5 self-stretch">
+        <Typography role="heading" variant="title" className="text-center">
+          {title}
+        </Typography>
+        <Typography color="foregroundMuted" className="text-center">
+          {message}
+        </Typography>
+      </View>
+      {children !== undefined && <View className="gap-3 self-stretch">{children}</View>}
     </View>
   );
 }

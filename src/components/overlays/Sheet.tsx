@@ -18,6 +18,7 @@ import { useColors } from '@/theme/ThemeProvider';
 import { registerOpenSheet } from './SheetUnderlay';
 
 const TOP_MARGIN = 48;
+const MAX_LARGE_TITLE_LENGTH = 50;
 const ANIMATION_CONFIG = { duration: 220 };
 
 export interface SheetControls {
@@ -99,7 +100,11 @@ function SheetModal({ isOpen, onClose, title, message, children }: SheetProps) {
         >
           {title !== undefined && (
             <View className="gap-1 pb-1">
-              <Typography role="heading" variant="title" className="text-center">
+              <Typography
+                role="heading"
+                variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+                className="text-center"
+              >
                 {title}
               </Typography>
               {message !== undefined && (

@@ -1,7 +1,7 @@
 import type { Locator, Page, Route } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { getButton, getInput } from '@test/e2e/support/actions';
+import { getButton, getInput, getVisibleText } from '@test/e2e/support/actions';
 
 export const COMMIT_URL_PATTERN = /documents:commit/;
 
@@ -20,6 +20,14 @@ export async function addExpense(page: Page, t: TFunction, title: string, amount
   await getInput(page, t('expenseEdit.title')).fill(title);
   await getButton(page, t('common.save')).click();
   await getButton(page, t('common.save')).waitFor({ state: 'detached' });
+}
+
+/** Submits the payment form and waits until its toast no longer covers the screen. */
+export async function submitPayment(page: Page, t: TFunction): Promise<void> {
+  const toast = getVisibleText(page, t('payments.saved.confirmed'));
+  await getButton(page, t('payments.form.submit')).click();
+  await toast.waitFor();
+  await toast.waitFor({ state: 'hidden' });
 }
 
 /** Responds with an error that both Firestore and Functions clients read as a final refusal. */

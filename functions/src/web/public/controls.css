@@ -84,6 +84,8 @@ input:focus-visible {
 }
 
 input[aria-invalid] {
+  /* Autofocus then also scrolls the error message into view. */
+  scroll-margin-bottom: 8rem;
   border-color: var(--error);
   outline-color: var(--error);
 }

@@ -1,10 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { twJoin } from 'tailwind-merge';
 
 import { AddButton } from '@/components/common/AddButton';
-import { EmptyState } from '@/components/common/EmptyState';
 import { VirtualList } from '@/components/layout/VirtualList';
 import { formatAmountMinor } from '@/domain/money';
 import { buildExpenseListRows, type ExpenseListRow } from '@/domain/spending/listRows';
@@ -19,6 +17,7 @@ import { DateHeading } from './components/DateHeading';
 import { ExpenseEntry } from './components/ExpenseEntry';
 import { FilterBar } from './components/FilterBar';
 import { NoExpenses } from './components/NoExpenses';
+import { NoMatches } from './components/NoMatches';
 import { TotalsCard } from './components/TotalsCard';
 import { useExpenseFilter } from './hooks/useExpenseFilter';
 
@@ -77,20 +76,7 @@ export function ExpensesSegment({ tripData }: { tripData: TripData }) {
             </View>
           ) : null
         }
-        ListEmptyComponent={
-          // The no-matches state stays at the top, clear of the keyboard.
-          <View className={twJoin('px-3 pt-3', !hasExpenses && 'grow')}>
-            {hasExpenses ? (
-              <EmptyState
-                illustration="noMatches"
-                title={t('expenses.noMatches.title')}
-                message={t('expenses.noMatches.message')}
-              />
-            ) : (
-              <NoExpenses tripData={tripData} />
-            )}
-          </View>
-        }
+        ListEmptyComponent={hasExpenses ? <NoMatches /> : <NoExpenses tripData={tripData} />}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import ChartPieIcon from 'react-native-heroicons/outline/ChartPieIcon';
 
 import { EmptyState } from '@/components/common/EmptyState';
@@ -22,32 +23,34 @@ export function NoExpenses({ tripData }: { tripData: TripData }) {
   const messageKey = getMessageKey(tripData);
 
   return (
-    <EmptyState
-      illustration="expenses"
-      title={t(
-        messageKey === 'notDownloadedMessage'
-          ? 'expenses.empty.notDownloadedTitle'
-          : 'expenses.empty.title',
-      )}
-      message={t(`expenses.empty.${messageKey}`)}
-    >
-      {budgetMinor !== null && (
-        <TextButton
-          icon={ChartPieIcon}
-          label={t('common.fieldValue', {
-            label: t('spending.budget.title'),
-            value: formatAmountMinor(budgetMinor, currency),
-          })}
-          onPress={() => navigation.navigate('Spending', { tripId })}
-        />
-      )}
-      {budgetMinor === null && canEditBudget(tripData, userId) && (
-        <TextButton
-          icon={ChartPieIcon}
-          label={t('spending.budget.set')}
-          onPress={() => navigation.navigate('BudgetEdit', { tripId })}
-        />
-      )}
-    </EmptyState>
+    <View className="grow px-3 pt-3">
+      <EmptyState
+        illustration="expenses"
+        title={t(
+          messageKey === 'notDownloadedMessage'
+            ? 'expenses.empty.notDownloadedTitle'
+            : 'expenses.empty.title',
+        )}
+        message={t(`expenses.empty.${messageKey}`)}
+      >
+        {budgetMinor !== null && (
+          <TextButton
+            icon={ChartPieIcon}
+            label={t('common.fieldValue', {
+              label: t('spending.budget.title'),
+              value: formatAmountMinor(budgetMinor, currency),
+            })}
+            onPress={() => navigation.navigate('Spending', { tripId })}
+          />
+        )}
+        {budgetMinor === null && canEditBudget(tripData, userId) && (
+          <TextButton
+            icon={ChartPieIcon}
+            label={t('spending.budget.set')}
+            onPress={() => navigation.navigate('BudgetEdit', { tripId })}
+          />
+        )}
+      </EmptyState>
+    </View>
   );
 }
