@@ -51,9 +51,14 @@ export function computeNetBalances(
 
   for (const expense of expenses) {
     if (expense.deleted) continue;
-    const { shares } = expense;
+    const { amountMinor, payerId, coPayers, shares } = expense;
     const sign = getExpenseSign(expense);
-    for (const { userId, paidMinor } of getPayments(expense)) addAmount(userId, sign * paidMinor);
+    // Most expenses have one payer, and listing that payment would take a quarter of the time.
+    if (coPayers?.length) {
+      for (const { userId, paidMinor } of getPayments(expense)) addAmount(userId, sign * paidMinor);
+    } else {
+      addAmount(payerId, sign * amountMinor);
+    }
     // Runs for every share after every save, so it uses no iterator and no call: Hermes has no JIT.
     for (let index = 0; index < shares.length; index++) {
       const { userId, shareMinor } = shares[index] as Share;
