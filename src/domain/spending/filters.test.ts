@@ -1,7 +1,7 @@
 import { buildMergedRoster } from '@test/factories/mergedRoster';
 import { buildCoPayer, buildExpense } from '@test/factories/records';
 
-import { EMPTY_FILTER, filterExpenses, type ExpenseFilter } from './filters';
+import { EMPTY_FILTER, listMatchingExpenses, type ExpenseFilter } from './filters';
 
 const expenses = [
   buildExpense({ title: 'Dinner' }),
@@ -17,7 +17,7 @@ const expenses = [
   }),
 ];
 
-describe('filterExpenses', () => {
+describe('listMatchingExpenses', () => {
   it.each<[Partial<ExpenseFilter>, string[]]>([
     [{}, ['Dinner', 'Taxi', 'Van']],
     [{ category: 'transport' }, ['Taxi', 'Van']],
@@ -29,7 +29,7 @@ describe('filterExpenses', () => {
     [{ participantId: 'user-a', category: 'transport' }, ['Van']],
     [{ query: 'van', category: 'food' }, []],
   ])('applies %j', (changes, expectedTitles) => {
-    const matches = filterExpenses(
+    const matches = listMatchingExpenses(
       expenses,
       { ...EMPTY_FILTER, ...changes },
       buildMergedRoster(),

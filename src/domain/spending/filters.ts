@@ -26,7 +26,7 @@ export function isFilterActive({ query, category, participantId }: ExpenseFilter
   return query.trim() !== '' || category !== null || participantId !== null;
 }
 
-export function filterExpenses(
+export function listMatchingExpenses(
   expenses: readonly Expense[],
   { query, category, participantId, participantRole }: ExpenseFilter,
   roster: Roster,

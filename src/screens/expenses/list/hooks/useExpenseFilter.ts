@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 
 import {
   EMPTY_FILTER,
-  filterExpenses,
+  listMatchingExpenses,
   isFilterActive,
   type ExpenseFilter,
 } from '@/domain/spending/filters';
@@ -16,7 +16,7 @@ export function useExpenseFilter({ records, roster, trip }: TripData) {
   // The search field shows a keystroke before the list is filtered for it.
   const appliedFilter = useDeferredValue(filter);
   const matches = useMemo(
-    () => filterExpenses(records.expenses, appliedFilter, roster, trip.currency),
+    () => listMatchingExpenses(records.expenses, appliedFilter, roster, trip.currency),
     [records.expenses, appliedFilter, roster, trip.currency],
   );
 
