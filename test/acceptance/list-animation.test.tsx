@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import Animated from 'react-native-reanimated';
 
-import { ROW_ANIMATION_DURATION_MS } from '@/components/layout/VirtualList';
+import { ROW_ANIMATION_DURATION_MS } from '@/components/layout/useRowAnimation';
 import { buildExpense, buildRevision } from '@test/factories/records';
 
 import { advanceTime, applyEvent } from './support/app';

@@ -1,27 +1,34 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { createContext, use, useLayoutEffect, useRef, type Ref } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import omit from 'lodash/omit';
+import { createContext, use, useLayoutEffect, useRef } from 'react';
 import type { LayoutChangeEvent, ViewProps } from 'react-native';
-import Animated, {
-  FadeIn,
-  FadeOut,
-  LayoutAnimationConfig,
-  LinearTransition,
-} from 'react-native-reanimated';
+import Animated, { FadeIn, FadeOut, LinearTransition } from 'react-native-reanimated';
 
-export const ROW_ANIMATION_DURATION_MS = 200;
+import {
+  ROW_ANIMATION_DURATION_MS,
+  useRowAnimation,
+  type AnimatedListProps,
+  type AnimationPhase,
+  type ListRef,
+} from './useRowAnimation';
 
-const ENTERING_ANIMATION = FadeIn.duration(ROW_ANIMATION_DURATION_MS);
-const EXITING_ANIMATION = FadeOut.duration(ROW_ANIMATION_DURATION_MS);
-const LAYOUT_TRANSITION = LinearTransition.duration(ROW_ANIMATION_DURATION_MS);
+const CELL_ANIMATIONS_BY_PHASE = {
+  idle: {},
+  preparing: { exiting: FadeOut.duration(ROW_ANIMATION_DURATION_MS) },
+  running: {
+    entering: FadeIn.duration(ROW_ANIMATION_DURATION_MS),
+    layout: LinearTransition.duration(ROW_ANIMATION_DURATION_MS),
+  },
+};
 
-const IsAnimatingContext = createContext(false);
+const AnimationPhaseContext = createContext<AnimationPhase>('idle');
 
 /**
  * Drops a layout event that arrives after the cell was unmounted or recycled. FlashList throws
  * on such an event if the list has become shorter than the cell's former index.
  */
 function Cell({ index, onLayout, ...viewProps }: ViewProps & { index: number }) {
-  const isAnimating = use(IsAnimatingContext);
+  const phase = use(AnimationPhaseContext);
   const mountedIndexRef = useRef<number | null>(null);
 
   useLayoutEffect(() => {
@@ -36,39 +43,28 @@ function Cell({ index, onLayout, ...viewProps }: ViewProps & { index: number }) 
   }
 
   return (
-    <Animated.View
-      {...viewProps}
-      entering={isAnimating ? ENTERING_ANIMATION : undefined}
-      layout={isAnimating ? LAYOUT_TRANSITION : undefined}
-      // Unconditional, because the cell of a removed row does not render again before it unmounts.
-      exiting={EXITING_ANIMATION}
-      onLayout={handleLayout}
-    />
+    <Animated.View {...viewProps} {...CELL_ANIMATIONS_BY_PHASE[phase]} onLayout={handleLayout} />
   );
-}
-
-interface VirtualListProps<Row> extends FlashListProps<Row> {
-  ref?: Ref<FlashListRef<Row>>;
-  /** Set by `useListAnimation` during a data change only, because scrolling also moves cells. */
-  isAnimating?: boolean;
 }
 
 /** A FlashList that can shrink at any time, as it does under a search or a remote delete. */
 export function VirtualList<Row>({
-  isAnimating = false,
-  contentContainerStyle,
-  ...listProps
-}: VirtualListProps<Row>) {
+  ref,
+  ...props
+}: AnimatedListProps<Row> & { ref?: ListRef<Row> }) {
+  const ownRef: ListRef<Row> = useRef(null);
+  const listRef = ref ?? ownRef;
+  const { renderedProps, phase } = useRowAnimation(props, listRef);
+
   return (
-    <IsAnimatingContext value={isAnimating}>
-      <LayoutAnimationConfig skipExiting>
-        <FlashList
-          CellRendererComponent={Cell}
-          // flexGrow lets an empty state centre itself.
-          contentContainerStyle={[{ flexGrow: 1 }, contentContainerStyle]}
-          {...listProps}
-        />
-      </LayoutAnimationConfig>
-    </IsAnimatingContext>
+    <AnimationPhaseContext value={phase}>
+      <FlashList
+        {...omit(renderedProps, 'animationTrigger')}
+        ref={listRef}
+        CellRendererComponent={Cell}
+        // flexGrow lets an empty state centre itself.
+        contentContainerStyle={[{ flexGrow: 1 }, renderedProps.contentContainerStyle]}
+      />
+    </AnimationPhaseContext>
   );
 }

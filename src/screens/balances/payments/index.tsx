@@ -5,10 +5,8 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { VirtualList } from '@/components/layout/VirtualList';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import type { Revision } from '@/domain/schemas/revisions';
 import { getUnavailableReason } from '@/domain/settling/availability';
 import { useBottomInsets } from '@/hooks/useBottomInsets';
-import { useListAnimation } from '@/hooks/useListAnimation';
 import { useTrip } from '@/hooks/useTrip';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -24,9 +22,6 @@ export function PaymentsScreen({ navigation, route }: ScreenProps<'Payments'>) {
   const tripData = useTrip(tripId);
   const duplicateIds = useDuplicateIds(tripData);
   const settlements = useSortedSettlements(tripData.records.settlements);
-  const animationProps = useListAnimation<Revision<'settlements'>>(
-    (state) => state.trips[tripId]?.records.settlements,
-  );
   const unavailableReason = getUnavailableReason(tripData);
 
   if (unavailableReason) {
@@ -41,7 +36,7 @@ export function PaymentsScreen({ navigation, route }: ScreenProps<'Payments'>) {
     <Screen title={t('payments.title')}>
       <SyncBanner className="mx-4 mb-3" />
       <VirtualList
-        {...animationProps}
+        animationTrigger={settlements}
         data={settlements}
         keyExtractor={(settlement) => settlement.id}
         renderItem={({ item: settlement }) => (

@@ -5,11 +5,10 @@ import { View } from 'react-native';
 import { AddButton } from '@/components/common/AddButton';
 import { VirtualList } from '@/components/layout/VirtualList';
 import { formatAmountMinor } from '@/domain/money';
-import { buildExpenseListRows, type ExpenseListRow } from '@/domain/spending/listRows';
+import { buildExpenseListRows } from '@/domain/spending/listRows';
 import type { TripData } from '@/domain/tripData';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useBottomInsets } from '@/hooks/useBottomInsets';
-import { useListAnimation } from '@/hooks/useListAnimation';
 import { useToday } from '@/hooks/useNow';
 import { createDateFormatter } from '@/i18n/dateFormatter';
 
@@ -27,9 +26,6 @@ export function ExpensesSegment({ tripData }: { tripData: TripData }) {
   const navigation = useAppNavigation();
   const { floatingInset } = useBottomInsets();
   const { formatRelativeDate } = createDateFormatter(t, useToday());
-  const animationProps = useListAnimation<ExpenseListRow>(
-    (state) => state.trips[trip.id]?.records.expenses,
-  );
   const filterState = useExpenseFilter(tripData);
   const rows = useMemo(() => buildExpenseListRows(filterState.matches), [filterState.matches]);
   // The roster is empty until the trip's first download.
@@ -45,7 +41,7 @@ export function ExpensesSegment({ tripData }: { tripData: TripData }) {
   return (
     <>
       <VirtualList
-        {...animationProps}
+        animationTrigger={records.expenses}
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}

@@ -23,7 +23,7 @@ export function ItinerarySegment({ tripData }: { tripData: TripData }) {
   const isEditable = access === 'active';
   const timeline = useTimeline(tripData);
   const { days, rows, today } = timeline;
-  const { visibleDate, scrollToDate, listProps } = useVisibleDay(trip.id, rows, today);
+  const { visibleDate, scrollToDate, listProps } = useVisibleDay(rows, today);
   const { shareDay, sharePlan } = usePlanSharing(trip, days);
   const dayMenu = useSheet<ItineraryDay>();
   const [listHeight, setListHeight] = useState(0);
@@ -35,6 +35,7 @@ export function ItinerarySegment({ tripData }: { tripData: TripData }) {
         {/* maintainVisibleContentPosition stays on: a change to an earlier day must not move the visible one. */}
         <VirtualList
           {...listProps}
+          animationTrigger={tripData.records.activities}
           data={rows}
           keyExtractor={(row) => row.key}
           getItemType={(row) => row.type}

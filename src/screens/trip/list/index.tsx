@@ -11,7 +11,6 @@ import { listSectionTrips, TRIP_SECTIONS, type TripSection } from '@/domain/trip
 import { useAccount, useAccountState } from '@/hooks/useAccount';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useBottomInsets } from '@/hooks/useBottomInsets';
-import { useListAnimation } from '@/hooks/useListAnimation';
 import { useToday } from '@/hooks/useNow';
 import { useColors } from '@/theme/ThemeProvider';
 
@@ -43,14 +42,13 @@ export function TripListScreen() {
   const { floatingInset } = useBottomInsets();
   const summaries = Object.values(useAccountState((state) => state.tripSummaries));
   const isLoading = useAccountState((state) => state.isOnline && !state.isTripListDownloaded);
-  const animationProps = useListAnimation<Row>((state) => Object.keys(state.tripSummaries).length);
   const refreshAction = useAsyncAction(useAccount().actions.syncNow);
 
   return (
     <HeroScreen header={<TripListHeader summaries={summaries} />}>
       <SyncBanner className="mx-4 mt-4" />
       <VirtualList
-        {...animationProps}
+        animationTrigger={summaries.length}
         data={buildRows(summaries, today)}
         keyExtractor={(row) => (row.type === 'heading' ? row.section : row.summary.trip.id)}
         getItemType={(row) => row.type}

@@ -21,14 +21,13 @@ export function RecentChangesScreen({ route }: ScreenProps<'RecentChanges'>) {
   const context = useHistoryContext(tripData);
   const { t, dates } = context;
   const { edgeInset } = useBottomInsets();
-  const { rows, animationProps, isDownloading, historySheet, openEntry } =
-    useRecentChanges(tripData);
+  const { rows, isDownloading, historySheet, openEntry } = useRecentChanges(tripData);
 
   return (
     <Screen title={t('history.recent.title')}>
       <DownloadNotice tripData={tripData} className="mx-4 mb-3" />
       <VirtualList
-        {...animationProps}
+        animationTrigger={tripData.revisions}
         data={rows}
         keyExtractor={(row) => (row.type === 'heading' ? row.date : row.entry.revision.revisionId)}
         getItemType={(row) => row.type}

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { VirtualList } from '@/components/layout/VirtualList';
 import type { TripData } from '@/domain/tripData';
 import { useBottomInsets } from '@/hooks/useBottomInsets';
-import { useListAnimation } from '@/hooks/useListAnimation';
 import { useSheet } from '@/hooks/useSheet';
 
 import { ManualPaymentSheet } from '../../components/ManualPaymentSheet';
@@ -24,9 +23,6 @@ const DRAW_DISTANCE = 800;
 export function BalanceList({ tripData }: { tripData: TripData }) {
   const { edgeInset } = useBottomInsets();
   const rows = useOverviewRows(tripData);
-  const animationProps = useListAnimation<OverviewRow>(
-    (state) => state.trips[tripData.trip.id]?.balances,
-  );
   const requestSheet = useSheet<UpiTransfer>();
   const { appSheet, manualSheet, payByLink, payManually, selectApp } = useUpiPayment(tripData.trip);
   const isSettled = tripData.balances.transfers.length === 0;
@@ -58,7 +54,7 @@ export function BalanceList({ tripData }: { tripData: TripData }) {
       <VirtualList
         // A new key resets the scroll offset, which brings `AllSettled` into view.
         key={String(isSettled)}
-        {...animationProps}
+        animationTrigger={tripData.balances}
         data={rows}
         keyExtractor={(row) => row.id}
         getItemType={(row) => row.type}

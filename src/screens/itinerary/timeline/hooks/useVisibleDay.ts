@@ -1,8 +1,7 @@
-import type { ViewToken } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
+import type { FlashListRef, ViewToken } from '@shopify/flash-list';
+import { useCallback, useRef, useState } from 'react';
 
 import type { TimelineRow } from '@/domain/itinerary/timelineRows';
-import { useListAnimation } from '@/hooks/useListAnimation';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 40 };
 
@@ -15,15 +14,10 @@ function findHeaderIndex(rows: readonly TimelineRow[], date: string): number {
 }
 
 /** Tracks the day at the top of the list, starting on `today`. Spread `listProps` onto the list. */
-export function useVisibleDay(tripId: string, rows: readonly TimelineRow[], today: string) {
+export function useVisibleDay(rows: readonly TimelineRow[], today: string) {
+  const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const [initialScrollIndex] = useState(() => findHeaderIndex(rows, today));
   const [topRowIndex, setTopRowIndex] = useState(initialScrollIndex);
-  const visibleDate = (rows[topRowIndex] ?? rows.at(-1))?.day.date ?? today;
-  // An animation suspends maintainVisibleContentPosition, so a change to an earlier day gets none.
-  const { ref: listRef, isAnimating } = useListAnimation<TimelineRow>(
-    (state) =>
-      state.trips[tripId]?.records.activities.filter(({ dayId }) => dayId >= visibleDate).length,
-  );
 
   const onViewableItemsChanged = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<TimelineRow>[] }) => {
@@ -42,11 +36,10 @@ export function useVisibleDay(tripId: string, rows: readonly TimelineRow[], toda
   );
 
   return {
-    visibleDate,
+    visibleDate: (rows[topRowIndex] ?? rows.at(-1))?.day.date ?? today,
     scrollToDate,
     listProps: {
       ref: listRef,
-      isAnimating,
       initialScrollIndex,
       viewabilityConfig: VIEWABILITY_CONFIG,
       onViewableItemsChanged,

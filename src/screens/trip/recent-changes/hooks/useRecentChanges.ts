@@ -5,7 +5,6 @@ import { listRecentChanges } from '@/domain/history/recentChanges';
 import type { RevisionLists, TripData } from '@/domain/tripData';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsDownloading } from '@/hooks/useIsDownloading';
-import { useListAnimation } from '@/hooks/useListAnimation';
 import { useSheet } from '@/hooks/useSheet';
 
 type Row =
@@ -30,7 +29,6 @@ export function useRecentChanges(tripData: TripData) {
   const isDownloading = useIsDownloading(tripData);
   const navigation = useAppNavigation();
   const rows = useMemo(() => buildRows(revisions), [revisions]);
-  const animationProps = useListAnimation<Row>((state) => state.trips[tripId]?.revisions);
   const historySheet = useSheet<HistoryEntry>();
   const openHistorySheet = historySheet.open;
 
@@ -43,5 +41,5 @@ export function useRecentChanges(tripData: TripData) {
     [navigation, openHistorySheet, tripId],
   );
 
-  return { rows, animationProps, isDownloading, historySheet, openEntry };
+  return { rows, isDownloading, historySheet, openEntry };
 }
