@@ -28,6 +28,21 @@ test('the search field keeps its focus while the list is filtered', async ({ ope
   await expect(getInput(page, 'Search expenses')).toHaveValue('taxi 3,600');
 });
 
+test('the list survives keystrokes that arrive during its render', async ({ openPhone }) => {
+  const page = await openPhone((await seedExpenses()).asha);
+  await openTrip(page, 'Expenses');
+  await getButton(page, 'Search expenses').click();
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 3 });
+
+  for (let delayMs = 0; delayMs < 48; delayMs += 4) {
+    await getInput(page, 'Search expenses').clear();
+    await page.keyboard.type('taxi 3,600', { delay: delayMs });
+  }
+
+  await expect(getVisibleText(page, '1 expense · ₹3,600')).toBeVisible();
+});
+
 test('Undo of a delete restores the expense on another phone', async ({ openPhone }) => {
   const { asha, rohan } = await seedExpenses();
   const [ashaPage, rohanPage] = await Promise.all([openPhone(asha), openPhone(rohan)]);

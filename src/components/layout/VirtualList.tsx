@@ -47,7 +47,11 @@ function Cell({ index, onLayout, ...viewProps }: ViewProps & { index: number }) 
   );
 }
 
-/** A FlashList that can shrink at any time, as it does under a search or a remote delete. */
+/**
+ * A FlashList that can shrink at any time, as it does under a search or a remote delete. Never
+ * change `data` in a transition or a deferred render: FlashList mutates its layouts while it
+ * renders, and throws if that render is interrupted.
+ */
 export function VirtualList<Row>({
   ref,
   ...props

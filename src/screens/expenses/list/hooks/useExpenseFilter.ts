@@ -1,9 +1,9 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import {
   EMPTY_FILTER,
-  listMatchingExpenses,
   isFilterActive,
+  listMatchingExpenses,
   type ExpenseFilter,
 } from '@/domain/spending/filters';
 import type { TripData } from '@/domain/tripData';
@@ -13,11 +13,9 @@ export type ExpenseFilterState = ReturnType<typeof useExpenseFilter>;
 export function useExpenseFilter({ records, roster, trip }: TripData) {
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  // The search field shows a keystroke before the list is filtered for it.
-  const appliedFilter = useDeferredValue(filter);
   const matches = useMemo(
-    () => listMatchingExpenses(records.expenses, appliedFilter, roster, trip.currency),
-    [records.expenses, appliedFilter, roster, trip.currency],
+    () => listMatchingExpenses(records.expenses, filter, roster, trip.currency),
+    [records.expenses, filter, roster, trip.currency],
   );
 
   function updateFilter(changes: Partial<ExpenseFilter>) {
@@ -27,7 +25,7 @@ export function useExpenseFilter({ records, roster, trip }: TripData) {
   return {
     filter,
     matches,
-    isFiltered: isFilterActive(appliedFilter),
+    isFiltered: isFilterActive(filter),
     isSearchOpen,
     updateFilter,
     openSearch: () => setIsSearchOpen(true),
