@@ -1,6 +1,9 @@
 import { defineConfig, type Project } from '@playwright/test';
 import which from 'which';
 
+// The seeds and the browser must agree on today's date.
+process.env.TZ = 'Asia/Kolkata';
+
 const PREVIEW_PORT = 8082;
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 640 };
@@ -30,7 +33,7 @@ export default defineConfig({
     baseURL: previewUrl ?? `http://127.0.0.1:${PREVIEW_PORT}`,
     viewport: PHONE_VIEWPORT,
     locale: 'en-IN',
-    timezoneId: 'Asia/Kolkata',
+    timezoneId: process.env.TZ,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {
