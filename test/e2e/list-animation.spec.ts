@@ -8,6 +8,9 @@ import { getButton, getVisibleText, openTrip } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { seedDinner, seedTrip } from './support/seed';
 
+/** FlashList suspends its offset correction for up to this long after `scrollToIndex`. */
+const CORRECTION_PAUSE_MS = 300;
+
 /** Returns an array that receives the text of each element that starts an animation. */
 async function recordAnimatedTexts(page: Page): Promise<string[]> {
   const texts: string[] = [];
@@ -58,6 +61,7 @@ test('an activity added to an earlier day does not move the visible day', async 
   const dayHeading = getVisibleText(page, /^Day 2$/);
   await expect(getVisibleText(page, /^Day 1$/)).not.toBeInViewport();
   await dayHeading.hover();
+  await page.waitForTimeout(CORRECTION_PAUSE_MS);
   const expectedBox = await dayHeading.boundingBox();
   const activity = buildActivity({ title: 'Train', dayId: trip.startDate, createdBy: asha.id });
 
